@@ -11,10 +11,10 @@ const CONTENT_LOADERS: Record<Language, () => Content> = {
     guides: require('./en/guides.json'),
   }),
   es: () => ({
-    days: require('./en/days.json'),
-    cards: require('./en/cards.json'),
-    scripts: require('./en/scripts.json'),
-    guides: require('./en/guides.json'),
+    days: require('./es/days.json'),
+    cards: require('./es/cards.json'),
+    scripts: require('./es/scripts.json'),
+    guides: require('./es/guides.json'),
   }),
   fr: () => ({
     days: require('./en/days.json'),
