@@ -17,10 +17,10 @@ const CONTENT_LOADERS: Record<Language, () => Content> = {
     guides: require('./es/guides.json'),
   }),
   fr: () => ({
-    days: require('./en/days.json'),
-    cards: require('./en/cards.json'),
-    scripts: require('./en/scripts.json'),
-    guides: require('./en/guides.json'),
+    days: require('./fr/days.json'),
+    cards: require('./fr/cards.json'),
+    scripts: require('./fr/scripts.json'),
+    guides: require('./fr/guides.json'),
   }),
   nl: () => ({
     days: require('./en/days.json'),
