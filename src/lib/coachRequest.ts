@@ -1,0 +1,33 @@
+/** The contract of `POST /coach`, shared by the app and the server. */
+
+export const COACH_ROLES = ['user', 'coach'] as const;
+
+/** Stands for the child's name in every request and reply. */
+export const CHILD_PLACEHOLDER = '[child]';
+
+export const COACH_TIMEOUT_MS = 30_000;
+export const MAX_HISTORY_LENGTH = 10;
+
+// Redaction can lengthen a text, so the server counts each CHILD_PLACEHOLDER as one character.
+// A text that meets one of these limits before redaction therefore meets it afterwards.
+export const MAX_MESSAGE_LENGTH = 1000;
+export const MAX_REPLY_LENGTH = 2000;
+
+export interface CoachTurn {
+  role: (typeof COACH_ROLES)[number];
+  text: string;
+}
+
+export interface CoachRequest {
+  message: string;
+  /** The last delivered messages, oldest first. */
+  history: CoachTurn[];
+  ageYears: number;
+  programDay: number;
+  /** A BCP-47 tag. */
+  language: string;
+}
+
+export interface CoachReply {
+  text: string;
+}
