@@ -23,10 +23,10 @@ const CONTENT_LOADERS: Record<Language, () => Content> = {
     guides: require('./fr/guides.json'),
   }),
   nl: () => ({
-    days: require('./en/days.json'),
-    cards: require('./en/cards.json'),
-    scripts: require('./en/scripts.json'),
-    guides: require('./en/guides.json'),
+    days: require('./nl/days.json'),
+    cards: require('./nl/cards.json'),
+    scripts: require('./nl/scripts.json'),
+    guides: require('./nl/guides.json'),
   }),
 };
 
