@@ -1,32 +1,31 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require defers evaluation of each language's JSON. */
 import type { Content } from '@/lib/content';
 import type { Language } from '@/lib/language';
 
-// Metro resolves only literal require paths.
+// require defers evaluation until the loader runs. Metro resolves only literal paths.
 const CONTENT_LOADERS: Record<Language, () => Content> = {
   en: () => ({
-    days: require('./en/days.json'),
-    cards: require('./en/cards.json'),
-    scripts: require('./en/scripts.json'),
-    guides: require('./en/guides.json'),
+    days: require('./en/days.json') as Content['days'],
+    cards: require('./en/cards.json') as Content['cards'],
+    scripts: require('./en/scripts.json') as Content['scripts'],
+    guides: require('./en/guides.json') as Content['guides'],
   }),
   es: () => ({
-    days: require('./es/days.json'),
-    cards: require('./es/cards.json'),
-    scripts: require('./es/scripts.json'),
-    guides: require('./es/guides.json'),
+    days: require('./es/days.json') as Content['days'],
+    cards: require('./es/cards.json') as Content['cards'],
+    scripts: require('./es/scripts.json') as Content['scripts'],
+    guides: require('./es/guides.json') as Content['guides'],
   }),
   fr: () => ({
-    days: require('./fr/days.json'),
-    cards: require('./fr/cards.json'),
-    scripts: require('./fr/scripts.json'),
-    guides: require('./fr/guides.json'),
+    days: require('./fr/days.json') as Content['days'],
+    cards: require('./fr/cards.json') as Content['cards'],
+    scripts: require('./fr/scripts.json') as Content['scripts'],
+    guides: require('./fr/guides.json') as Content['guides'],
   }),
   nl: () => ({
-    days: require('./nl/days.json'),
-    cards: require('./nl/cards.json'),
-    scripts: require('./nl/scripts.json'),
-    guides: require('./nl/guides.json'),
+    days: require('./nl/days.json') as Content['days'],
+    cards: require('./nl/cards.json') as Content['cards'],
+    scripts: require('./nl/scripts.json') as Content['scripts'],
+    guides: require('./nl/guides.json') as Content['guides'],
   }),
 };
 
