@@ -1,0 +1,68 @@
+import { normalizeText } from './tokens';
+
+// Parses the pattern syntax of the vocabulary files, which docs/search.md describes.
+
+export interface PatternElement {
+  /** Each is a `word`, `stem*`, `min-max` range, `@list`, `^` or `$`. */
+  alternatives: string[];
+  isOptional: boolean;
+  followsGap: boolean;
+}
+
+export type Phrase = PatternElement[];
+
+export interface Pattern {
+  phrase: Phrase;
+  /** Phrases that must also occur, at most `maxDistance` words from `phrase`. */
+  contexts: { phrase: Phrase; maxDistance: number }[];
+}
+
+export type PatternLists = Map<string, Pattern[]>;
+
+const GAP = '..';
+const MAX_NEARBY_DISTANCE = 7;
+
+function parsePhrase(source: string): Phrase {
+  const parts = source.split(' ');
+  return parts.flatMap((part, index) =>
+    part === GAP
+      ? []
+      : {
+          alternatives: part.replace('?', '').split('|'),
+          isOptional: part.endsWith('?'),
+          followsGap: parts[index - 1] === GAP,
+        },
+  );
+}
+
+export function parsePattern(source: string): Pattern {
+  const [head = '', ...distantSources] = normalizeText(source).split(' & ');
+  const [phraseSource = '', ...nearbySources] = head.split(' + ');
+  return {
+    phrase: parsePhrase(phraseSource),
+    contexts: [
+      ...nearbySources
+        .map(parsePhrase)
+        .map((phrase) => ({ phrase, maxDistance: MAX_NEARBY_DISTANCE })),
+      ...distantSources.map(parsePhrase).map((phrase) => ({ phrase, maxDistance: Infinity })),
+    ],
+  };
+}
+
+/** Returns the parsed `lists`, keyed by their `@name` reference. */
+export function parseLists(lists: Record<string, string[]>): PatternLists {
+  return new Map(
+    Object.entries(lists).map(([name, sources]) => [`@${name}`, sources.map(parsePattern)]),
+  );
+}
+
+/** Returns every distinct alternative that occurs in `patterns`. */
+export function collectAlternatives(patterns: Pattern[]): string[] {
+  const alternatives = patterns
+    .flatMap(({ phrase, contexts }) => [
+      ...phrase,
+      ...contexts.flatMap((context) => context.phrase),
+    ])
+    .flatMap((element) => element.alternatives);
+  return [...new Set(alternatives)];
+}
