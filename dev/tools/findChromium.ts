@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+/** Returns CHROMIUM_PATH when it is set, and otherwise the first Chromium executable on PATH. */
+export function findChromiumPath(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(
+      `PATH contains none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
