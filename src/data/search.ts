@@ -62,5 +62,5 @@ export function searchContent(language: Language, query: string): SearchResult[]
 
 /** Returns the link to show under a chat `message`. It is never the pediatrician guide. */
 export function findMatchingContent(language: Language, message: string): SearchResult | null {
-  return findBestResult(getSearchIndex(language), message);
+  return findBestResult(getSearchIndex(language), message, detectWarning(language, message));
 }

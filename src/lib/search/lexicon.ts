@@ -45,7 +45,8 @@ export function createLexicon(
     return termsByInitial.get(word.charAt(0)) ?? [];
   }
 
-  for (const term of collectAlternatives([...patterns, ...[...lists.values()].flat()])) {
+  const allPatterns = [patterns, ...lists.values()].flat();
+  for (const term of new Set(allPatterns.flatMap(collectAlternatives))) {
     if (isNumeric(term)) ranges.push(term);
     else termsByInitial.set(term.charAt(0), [...getCandidates(term), term]);
   }

@@ -79,6 +79,10 @@ export function createMatcher(tokens: TaggedToken[], lists: PatternLists): Match
   function extendSpans(spans: Span[], element: PatternElement): Span[] {
     const maxGapLength = element.followsGap ? MAX_GAP_LENGTH : 0;
     const candidates = findElement(element);
+    if (element.isExcluded) {
+      return spans.filter((span) => !candidates.some((next) => canJoin(span, next, maxGapLength)));
+    }
+
     const extendedSpans = spans.flatMap((span) => {
       const ends = candidates
         .filter((next) => canJoin(span, next, maxGapLength))
@@ -101,7 +105,7 @@ export function createMatcher(tokens: TaggedToken[], lists: PatternLists): Match
     let spans = findPhrase(phrase);
     for (const context of contexts) {
       if (spans.length === 0) break;
-      const contextSpans = findPhrase(context.phrase);
+      const contextSpans = findPattern(context.pattern);
       spans = spans.filter((span) =>
         contextSpans.some((other) => measureDistance(span, other) <= context.maxDistance),
       );

@@ -6,6 +6,8 @@ export interface PatternElement {
   /** Each is a `word`, `stem*`, `min-max` range, `@list`, `^` or `$`. */
   alternatives: string[];
   isOptional: boolean;
+  /** A negative lookahead: the phrase matches only where the element does not follow. */
+  isExcluded: boolean;
   followsGap: boolean;
 }
 
@@ -13,8 +15,8 @@ export type Phrase = PatternElement[];
 
 export interface Pattern {
   phrase: Phrase;
-  /** Phrases that must also occur, at most `maxDistance` words from `phrase`. */
-  contexts: { phrase: Phrase; maxDistance: number }[];
+  /** Patterns that must also occur, at most `maxDistance` words from `phrase`. */
+  contexts: { pattern: Pattern; maxDistance: number }[];
 }
 
 export type PatternLists = Map<string, Pattern[]>;
@@ -28,8 +30,9 @@ function parsePhrase(source: string): Phrase {
     part === GAP
       ? []
       : {
-          alternatives: part.replace('?', '').split('|'),
+          alternatives: part.replace(/[?!]/, '').split('|'),
           isOptional: part.endsWith('?'),
+          isExcluded: part.startsWith('!'),
           followsGap: parts[index - 1] === GAP,
         },
   );
@@ -42,9 +45,9 @@ export function parsePattern(source: string): Pattern {
     phrase: parsePhrase(phraseSource),
     contexts: [
       ...nearbySources
-        .map(parsePhrase)
-        .map((phrase) => ({ phrase, maxDistance: MAX_NEARBY_DISTANCE })),
-      ...distantSources.map(parsePhrase).map((phrase) => ({ phrase, maxDistance: Infinity })),
+        .map(parsePattern)
+        .map((pattern) => ({ pattern, maxDistance: MAX_NEARBY_DISTANCE })),
+      ...distantSources.map(parsePattern).map((pattern) => ({ pattern, maxDistance: Infinity })),
     ],
   };
 }
@@ -56,13 +59,10 @@ export function parseLists(lists: Record<string, string[]>): PatternLists {
   );
 }
 
-/** Returns every distinct alternative that occurs in `patterns`. */
-export function collectAlternatives(patterns: Pattern[]): string[] {
-  const alternatives = patterns
-    .flatMap(({ phrase, contexts }) => [
-      ...phrase,
-      ...contexts.flatMap((context) => context.phrase),
-    ])
-    .flatMap((element) => element.alternatives);
-  return [...new Set(alternatives)];
+/** Returns every alternative that occurs in `pattern` and its contexts. */
+export function collectAlternatives({ phrase, contexts }: Pattern): string[] {
+  return [
+    ...phrase.flatMap((element) => element.alternatives),
+    ...contexts.flatMap((context) => collectAlternatives(context.pattern)),
+  ];
 }

@@ -1,4 +1,5 @@
 import type { SearchResult } from './documents';
+import { parseQuery } from './query';
 import { KEYWORD_WEIGHTS, scoreTopics, type ScoredResult } from './scoring';
 import type { SearchIndex } from './searchIndex';
 import type { Warning } from './signs';
@@ -8,7 +9,10 @@ const MAX_RESULT_COUNT = 5;
 const MIN_RELATIVE_SCORE = 0.26;
 const MAX_BEST_SCRIPT_INDEX = 2;
 // How many times a script's score a guide needs to replace it as the link under a message.
-const MIN_GUIDE_SCORE_RATIO = 1.4;
+const MIN_GUIDE_SCORE_RATIO = 1.5;
+const TRAINING_LIST = '@training';
+const TEMPER_GUIDE: SearchResult = { kind: 'guide', id: 'temper' };
+const PEDIATRICIAN_GUIDE: SearchResult = { kind: 'guide', id: 'pediatrician' };
 
 /** Returns the topics whose title starts with the words of `query`. */
 function findTitleMatches(index: SearchIndex, query: string): SearchResult[] {
@@ -21,7 +25,7 @@ function findTitleMatches(index: SearchIndex, query: string): SearchResult[] {
 
 function getWarningGuides(warning: Warning | null): SearchResult[] {
   if (warning === null) return [];
-  return [{ kind: 'guide', id: warning === 'caregiver' ? 'temper' : 'pediatrician' }];
+  return [warning === 'caregiver' ? TEMPER_GUIDE : PEDIATRICIAN_GUIDE];
 }
 
 function findBestScript(scoredResults: ScoredResult[]): ScoredResult | undefined {
@@ -41,7 +45,7 @@ export function rankResults(
   query: string,
   warning: Warning | null,
 ): SearchResult[] {
-  const scoredResults = scoreTopics(index, query, { isTyping: true });
+  const scoredResults = scoreTopics(index, parseQuery(index, query, { isTyping: true }));
   const minScore = (scoredResults[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
   const results = removeDuplicates([
     ...findTitleMatches(index, query),
@@ -56,13 +60,26 @@ export function rankResults(
 }
 
 /** Returns the script for `message`, or a guide that matches it clearly better. */
-export function findBestResult(index: SearchIndex, message: string): SearchResult | null {
-  const scoredResults = scoreTopics(index, message, { isTyping: false }).filter(
+export function findBestResult(
+  index: SearchIndex,
+  message: string,
+  warning: Warning | null,
+): SearchResult | null {
+  // A training script must not compete with the card that says to get emergency care.
+  if (warning === 'emergency') return null;
+  if (warning === 'caregiver') return TEMPER_GUIDE;
+
+  const query = parseQuery(index, message, { isTyping: false });
+  const scoredResults = scoreTopics(index, query).filter(
     ({ result, keywordScore }) =>
-      result.id !== 'pediatrician' && keywordScore >= KEYWORD_WEIGHTS.medium,
+      result.id !== PEDIATRICIAN_GUIDE.id && keywordScore >= KEYWORD_WEIGHTS.medium,
   );
   const [best] = scoredResults;
   if (!best) return null;
+
+  // "Good night" and "I sold my car" contain keywords but are about neither a child nor training.
+  const isAboutTraining = query.matcher.findList(TRAINING_LIST).length > 0;
+  if (!isAboutTraining && best.result.id !== TEMPER_GUIDE.id) return null;
 
   const bestScript = findBestScript(scoredResults);
   return bestScript && best.score < bestScript.score * MIN_GUIDE_SCORE_RATIO

@@ -8,7 +8,7 @@ export interface WarningVocabulary {
   /** Words that lose their vowel before an apostrophe, such as the French `l`. */
   elisions?: string[];
   lists: Record<string, string[]>;
-  /** Harmless phrases, whose words no sign may use. */
+  /** Harmless phrases, whose words no sign of any language may use. */
   ignore: string[];
   signs: Record<SignId, string[]>;
 }
@@ -55,8 +55,7 @@ function tagTokens(tokens: Token[], lexicon: Lexicon, correctsTypos: boolean): T
   });
 }
 
-function maskIgnoredTokens(tokens: TaggedToken[], rules: WarningRules): TaggedToken[] {
-  const spans = rules.ignore.flatMap(createMatcher(tokens, rules.lists).findPattern);
+function maskSpans(tokens: TaggedToken[], spans: Span[]): TaggedToken[] {
   return tokens.map((token, index) =>
     spans.some(({ start, end }) => index >= start && index < end) ? { ...token, terms: [] } : token,
   );
@@ -77,7 +76,7 @@ function isNegated(span: Span, matcher: Matcher): boolean {
 }
 
 function findSigns(tokens: TaggedToken[], rules: WarningRules): SignMatch[] {
-  const matcher = createMatcher(maskIgnoredTokens(tokens, rules), rules.lists);
+  const matcher = createMatcher(tokens, rules.lists);
   return rules.signs.flatMap(({ warning, pattern }) =>
     matcher
       .findPattern(pattern)
@@ -95,9 +94,17 @@ export function findWarning(
   interfaceRules: WarningRules,
 ): Warning | null {
   const tokens = tokenizeText(message);
-  const matches = allRules.flatMap((rules) =>
-    findSigns(tagTokens(tokens, rules.lexicon, rules === interfaceRules), rules),
+  const texts = allRules.map((rules) => ({
+    rules,
+    taggedTokens: tagTokens(tokens, rules.lexicon, rules === interfaceRules),
+  }));
+  const ignoredSpans = texts.flatMap(({ rules, taggedTokens }) =>
+    rules.ignore.flatMap(createMatcher(taggedTokens, rules.lists).findPattern),
   );
+  const matches = texts.flatMap(({ rules, taggedTokens }) =>
+    findSigns(maskSpans(taggedTokens, ignoredSpans), rules),
+  );
+
   // "convulsions" is also French, so the English "no convulsions" must cancel the French match.
   const negatedStarts = new Set(
     matches.filter((match) => match.isNegated).map((match) => match.start),
