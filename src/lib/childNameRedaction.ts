@@ -1,4 +1,4 @@
-import { CHILD_PLACEHOLDER } from '@/lib/coachRequest';
+import { CHILD_PLACEHOLDER } from './coachRequest';
 
 const CHARACTER_WITH_MARKS = /\P{M}\p{M}*|\p{M}+/gu;
 /** Combining accents, Hebrew and Arabic vowel points, and emoji variation selectors. */
@@ -16,13 +16,15 @@ const SIMPLIFIED_CHARACTERS: Record<string, string> = {
   ʼ: "'",
 };
 
-/** Scripts in which no space delimits a name. Korean attaches particles to it. */
+// Scripts in which no space delimits a name; Korean attaches particles to it.
+// Hermes throws on Script_Extensions for four of them, so the pattern uses Script.
 const UNSPACED_SCRIPTS = 'Han Hiragana Katakana Hangul Thai Lao Khmer Myanmar Tibetan'
   .split(' ')
-  .map((script) => `\\p{Script_Extensions=${script}}`)
+  .map((script) => `\\p{Script=${script}}`)
   .join('');
+const KANA_LONG_VOWEL_MARK = 'ー';
 /** A character that can adjoin a word without being part of it. \p{So} covers emoji. */
-const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS}\\p{So}\\p{Emoji_Modifier}]`;
+const UNSPACED_CHARACTER = `[${UNSPACED_SCRIPTS}${KANA_LONG_VOWEL_MARK}\\p{So}\\p{Emoji_Modifier}]`;
 const WORD_CHARACTER = `(?!${UNSPACED_CHARACTER})[\\p{L}\\p{M}\\p{N}]`;
 const WORD_START = `(?:(?<!${WORD_CHARACTER})|(?=${UNSPACED_CHARACTER}))`;
 const WORD_END = `(?:(?!${WORD_CHARACTER})|(?<=${UNSPACED_CHARACTER}))(?!\\p{M})`;
