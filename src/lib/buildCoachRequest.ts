@@ -1,6 +1,7 @@
-import { redactChildName } from '@/lib/childNameRedaction';
-import { MAX_HISTORY_LENGTH, type CoachRequest } from '@/lib/coachRequest';
 import type { Child, CoachMessage } from '@/types';
+
+import { redactChildName } from './childNameRedaction';
+import { MAX_HISTORY_LENGTH, type CoachRequest } from './coachRequest';
 
 interface CoachRequestInput {
   text: string;

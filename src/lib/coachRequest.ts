@@ -1,6 +1,6 @@
 /** The contract of `POST /coach`, shared by the app and the server. */
 
-export const COACH_ROLES = ['user', 'coach'] as const;
+import type { CoachMessage } from '@/types';
 
 /** Stands for the child's name in every request and reply. */
 export const CHILD_PLACEHOLDER = '[child]';
@@ -14,7 +14,7 @@ export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_REPLY_LENGTH = 2000;
 
 export interface CoachTurn {
-  role: (typeof COACH_ROLES)[number];
+  role: CoachMessage['role'];
   text: string;
 }
 

@@ -1,4 +1,5 @@
 import { COACH_TIMEOUT_MS, type CoachReply, type CoachRequest } from '@/lib/coachRequest';
+import { isBlank } from '@/lib/text';
 
 export interface CoachClient {
   /** Rejects when the request fails, when `signal` aborts, or after COACH_TIMEOUT_MS. */
@@ -27,8 +28,8 @@ async function fetchReply(
   if (response.status === 429) throw new CoachRateLimitError();
   if (!response.ok) throw new Error(`POST /coach responded with status ${response.status}`);
 
-  const body: { text?: unknown } | null = await response.json();
-  if (typeof body?.text !== 'string' || body.text.trim() === '') {
+  const body = (await response.json()) as { text?: unknown } | null;
+  if (typeof body?.text !== 'string' || isBlank(body.text)) {
     throw new Error('POST /coach responded without a non-blank text field');
   }
   return { text: body.text };
