@@ -32,6 +32,8 @@ export interface ProgramDay {
   status: 'locked' | 'current' | 'done' | 'repeated';
   variant: DayVariant;
   repeatCount: number;
+  /** The date on which the day became current. For Day 1, this is the start of the program. */
+  unlockedDate: LocalDate | null;
   earliestCompletionDate: LocalDate | null;
   completedAt: number | null;
   completedDate: LocalDate | null;
@@ -118,4 +120,13 @@ export interface Settings {
   onboarded: boolean;
   regressionDismissedDate: LocalDate | null;
   noPoopDismissedDate: LocalDate | null;
+}
+
+export interface DeviceSettings {
+  /** BCP-47 tags, in the parent's order of preference. */
+  languageTags: string[];
+  /** An ISO 3166 code. */
+  regionCode: string | null;
+  uses24HourClock: boolean;
+  fontScale: number;
 }

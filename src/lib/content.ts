@@ -1,4 +1,4 @@
-import type { DayVariant } from '@/types';
+import type { DayVariant, ProgramDay } from '@/types';
 
 /** Each of the nine categories has one script, so a script's id is its category. */
 export const SCRIPT_IDS = [
@@ -83,4 +83,28 @@ export interface Content {
   };
   scripts: Script[];
   guides: Guide[];
+}
+
+function requireEntry<Entry>(entry: Entry | undefined, description: string): Entry {
+  if (!entry) throw new Error(`The bundled content has no ${description}`);
+  return entry;
+}
+
+export function getDayCard(content: Content, { dayIndex, variant }: ProgramDay): DayCardContent {
+  const card = content.days.find((day) => day.dayIndex === dayIndex && day.variant === variant);
+  return requireEntry(card, `${variant} card for dayIndex ${dayIndex}`);
+}
+
+export function getScript(content: Content, id: ScriptId): Script {
+  return requireEntry(
+    content.scripts.find((script) => script.id === id),
+    `script with id ${id}`,
+  );
+}
+
+export function getGuide(content: Content, id: GuideId): Guide {
+  return requireEntry(
+    content.guides.find((guide) => guide.id === id),
+    `guide with id ${id}`,
+  );
 }

@@ -8,8 +8,10 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   nl: 'Nederlands',
 };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 /** Returns the supported language of a BCP-47 `tag`, or undefined when it has no translation. */
-export function findLanguage(tag: string): Language | undefined {
+function findLanguage(tag: string): Language | undefined {
   const primarySubtag = tag.split('-')[0]?.toLowerCase();
   return LANGUAGES.find((language) => language === primarySubtag);
 }

@@ -1,0 +1,12 @@
+type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createSerialQueue(): Enqueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = tail.then(task);
+    // The caller receives the rejection through `result`; later tasks still run.
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}
