@@ -1,0 +1,101 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { updateNotificationId } from '@/db/tables/routineMoments';
+import { formatReminderBody } from '@/i18n/momentText';
+import { listEnabledMoments } from '@/lib/moments';
+import { isPaused } from '@/lib/program';
+import { createSerialQueue } from '@/lib/serialQueue';
+import { reconcileReminders } from '@/services/reconcileReminders';
+import type { PermissionStatus, Reminder } from '@/services/reminders';
+import type { Services } from '@/services/services';
+
+import type { LocalizerStore } from './localizerStore';
+import type { RecordStore, WriteResult } from './recordStore';
+
+interface ReminderState {
+  /** Null until the system has answered. */
+  permission: PermissionStatus | null;
+  hasSyncFailed: boolean;
+}
+
+interface SyncOptions {
+  /** Prompts for the notification permission when it is missing. */
+  requestsPermission?: boolean;
+}
+
+export interface ReminderStore {
+  state: StoreApi<ReminderState>;
+  /** Makes the phone's notifications match the records. Calls run one at a time. */
+  syncReminders: () => Promise<void>;
+  /** Synchronizes once `write` has succeeded, and returns its result. */
+  syncAfterWrite: (write: Promise<WriteResult>, options?: SyncOptions) => Promise<WriteResult>;
+  /** Waits for a running synchronization, then cancels and dismisses every notification. */
+  cancelAllReminders: () => Promise<void>;
+}
+
+export function createReminderStore(
+  { reminders, clock }: Services,
+  records: RecordStore,
+  localizer: LocalizerStore,
+): ReminderStore {
+  const state = createStore<ReminderState>(() => ({ permission: null, hasSyncFailed: false }));
+  const enqueue = createSerialQueue();
+
+  async function updatePermission({ requestsPermission }: SyncOptions): Promise<void> {
+    // Clearing the status keeps the "denied" banner from showing behind the prompt.
+    if (requestsPermission && state.getState().permission === 'denied')
+      state.setState({ permission: null });
+    await reminders.setChannelName(localizer.getState().t('reminders.channelName'));
+    const permission = await (requestsPermission
+      ? reminders.requestPermission()
+      : reminders.getPermission());
+    state.setState({ permission });
+  }
+
+  function listExpectedReminders(): Reminder[] {
+    const { moments, pause, child } = records.state.getState();
+    if (state.getState().permission !== 'granted' || isPaused(pause)) return [];
+    const { t } = localizer.getState();
+    return listEnabledMoments(moments).map((moment) => ({
+      momentId: moment.id,
+      time: moment.time,
+      title: t('reminders.title'),
+      body: formatReminderBody(t, moment, child?.name ?? ''),
+    }));
+  }
+
+  async function saveNotificationIds(notificationIds: Map<string, string>): Promise<void> {
+    for (const moment of records.state.getState().moments) {
+      const notificationId = notificationIds.get(moment.id) ?? null;
+      if (notificationId === moment.notificationId) continue;
+      await records.write(['moments'], (connection) =>
+        updateNotificationId(connection, moment.id, notificationId),
+      );
+    }
+  }
+
+  async function runSync(options: SyncOptions): Promise<void> {
+    try {
+      await updatePermission(options);
+      const currentTime = clock.getNow().localTime;
+      await saveNotificationIds(
+        await reconcileReminders(reminders, listExpectedReminders(), currentTime),
+      );
+      state.setState({ hasSyncFailed: false });
+    } catch (error) {
+      console.error(error);
+      state.setState({ hasSyncFailed: true });
+    }
+  }
+
+  return {
+    state,
+    syncReminders: () => enqueue(() => runSync({})),
+    async syncAfterWrite(write, options = {}) {
+      const result = await write;
+      if (result.ok) await enqueue(() => runSync(options));
+      return result;
+    },
+    cancelAllReminders: () => enqueue(() => reminders.cancelAll()),
+  };
+}
