@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { useStores } from '@/context/ServicesProvider';
+import { createThemedStyles } from '@/context/ThemeProvider';
+import { useSnackbarMessage } from '@/hooks/useFeedback';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { MAX_BAR_FONT_SCALE } from '@/typography';
+
+import { PressableScale } from '../ui/PressableScale';
+import { Text } from '../ui/Text';
+
+export function Snackbar(): ReactElement | null {
+  const styles = useStyles();
+  const { hideSnackbar } = useStores().feedback;
+  const message = useSnackbarMessage();
+  if (!message) return null;
+
+  return (
+    <Animated.View role="status" entering={FadeInDown.duration(140)} style={styles.snackbar}>
+      <View style={styles.text}>
+        <Text preset="label" color="onSnackbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {message.title}
+        </Text>
+        {message.body !== undefined && (
+          <Text preset="small" color="onSnackbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {message.body}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>
+        {message.actions?.map(({ label, onPress }) => (
+          <PressableScale
+            key={label}
+            onPress={() => {
+              hideSnackbar();
+              onPress();
+            }}
+            style={styles.action}
+          >
+            <Text preset="label" color="snackbarAction" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {label}
+            </Text>
+          </PressableScale>
+        ))}
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  snackbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 4,
+    borderRadius: radii.control,
+    backgroundColor: colors.snackbar,
+    boxShadow: shadows.floating,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 220, paddingHorizontal: 12, paddingVertical: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+  action: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
+}));

@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { createThemedStyles } from '@/context/ThemeProvider';
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+export interface OverlayProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** The Modal supplies Android Back handling and confines screen-reader focus. */
+export function Overlay({ title, onClose, children }: OverlayProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useLocalizer();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, justifyContent: 'center', backgroundColor: colors.backdrop },
+}));

@@ -1,0 +1,38 @@
+import { selectionAsync } from 'expo-haptics';
+import { useOptimistic, useTransition, type ReactElement } from 'react';
+import { Switch as NativeSwitch } from 'react-native';
+
+import { useTheme } from '@/context/ThemeProvider';
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+}
+
+export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
+  const { colors } = useTheme();
+  // A native switch jumps back unless its value changes at once, before the write has finished.
+  const [displayedValue, setDisplayedValue] = useOptimistic(value);
+  const [, startTransition] = useTransition();
+
+  function handleChange(nextValue: boolean): void {
+    void selectionAsync();
+    startTransition(async () => {
+      setDisplayedValue(nextValue);
+      await onChange(nextValue);
+    });
+  }
+
+  return (
+    <NativeSwitch
+      accessibilityLabel={label}
+      hitSlop={10}
+      value={displayedValue}
+      onValueChange={handleChange}
+      thumbColor={colors.onHero}
+      trackColor={{ false: colors.switchOff, true: colors.switchOn }}
+      ios_backgroundColor={colors.switchOff}
+    />
+  );
+}
