@@ -1,0 +1,3 @@
+export { TodayStack as default } from '@/components/navigation/TodayStack';
+
+export const unstable_settings = { anchor: 'index' };

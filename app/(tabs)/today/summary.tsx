@@ -1,0 +1,1 @@
+export { ProgramSummaryScreen as default } from '@/components/program/ProgramSummaryScreen';

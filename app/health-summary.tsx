@@ -1,0 +1,1 @@
+export { HealthSummaryScreen as default } from '@/components/log/HealthSummaryScreen';

@@ -1,0 +1,1 @@
+export { ChildProfileScreen as default } from '@/components/settings/ChildProfileScreen';

@@ -1,0 +1,1 @@
+export { ChildSetupScreen as default } from '@/components/onboarding/ChildSetupScreen';

@@ -1,0 +1,1 @@
+export { MomentsSetupScreen as default } from '@/components/onboarding/MomentsSetupScreen';

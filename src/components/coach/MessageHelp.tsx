@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getContentLink } from '@/components/shared/contentLinks';
+import { Chip } from '@/components/shared/ui';
+import { detectWarning, findMatchingContent, type SearchResult } from '@/data/search';
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { COACH_BUBBLE_INDENT } from './bubbles';
+import { isEmergency, WarningCard } from './WarningCard';
+
+function MatchLink({ match }: { match: SearchResult }): ReactElement {
+  const { t, content } = useLocalizer();
+  const { title, onPress } = getContentLink(content, match);
+  return (
+    <View style={styles.link}>
+      <Chip
+        isTinted
+        icon="book-open-page-variant-outline"
+        label={t(`scripts.links.${match.kind}`, { title })}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+/** The help that needs no reply. It is matched on the device, against `text` as typed. */
+export const MessageHelp = memo(function MessageHelp({ text }: { text: string }): ReactElement {
+  const { language } = useLocalizer();
+  const warning = detectWarning(language, text);
+  // In an emergency, nothing competes with the card.
+  const match = isEmergency(warning) ? null : findMatchingContent(language, text);
+  return (
+    <>
+      {match && <MatchLink match={match} />}
+      {warning && <WarningCard warning={warning} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: { alignItems: 'flex-start', paddingLeft: COACH_BUBBLE_INDENT },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { openGuide } from '@/components/shared/contentLinks';
+import { HelplineButtons } from '@/components/shared/HelplineButtons';
+import { GUIDE_ICONS } from '@/components/shared/icons';
+import { Button, Card, Column, Icon, Row, Text } from '@/components/shared/ui';
+import type { Warning } from '@/data/search';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useEmergencyNumberText } from '@/hooks/useHelplines';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { getGuide } from '@/lib/content';
+
+export function isEmergency(warning: Warning | null): boolean {
+  return warning === 'emergency' || warning === 'caregiver';
+}
+
+export function WarningCard({ warning }: { warning: Warning }): ReactElement {
+  const { t, content } = useLocalizer();
+  const emergencyNumber = useEmergencyNumberText();
+  const title = t(`coach.warnings.${warning}.title`);
+  const tone = isEmergency(warning) ? 'danger' : 'star';
+  const guideId = warning === 'caregiver' ? 'temper' : 'pediatrician';
+  useAnnouncement(title);
+
+  return (
+    <Card tone={tone}>
+      <Column gap="xs">
+        <Row>
+          <Icon name={GUIDE_ICONS[guideId].name} color={tone} />
+          <Text role="heading" preset="section" color={tone}>
+            {title}
+          </Text>
+        </Row>
+        <Text>{t(`coach.warnings.${warning}.body`, { emergencyNumber })}</Text>
+      </Column>
+      {isEmergency(warning) && <HelplineButtons includesChildhelp={warning === 'caregiver'} />}
+      <Button
+        variant="surface"
+        label={getGuide(content, guideId).title}
+        onPress={() => openGuide(guideId)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Mascot, Text } from '@/components/shared/ui';
+import { createThemedStyles } from '@/context/ThemeProvider';
+import { radii, spacing } from '@/theme';
+
+const AVATAR_SIZE = 36;
+export const COACH_BUBBLE_INDENT = AVATAR_SIZE + spacing.xs;
+
+export function UserBubble({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, styles.userBubble]}>
+      <Text selectable color="onHero">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function CoachBubble({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.coachRow}>
+      <Mascot size={AVATAR_SIZE} />
+      <View style={[styles.bubble, styles.coachBubble]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bubble: { paddingHorizontal: 16, paddingVertical: 12, borderRadius: radii.card },
+  userBubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '84%',
+    borderBottomRightRadius: 6,
+    backgroundColor: colors.heroStart,
+  },
+  coachRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  coachBubble: {
+    flexShrink: 1,
+    borderBottomLeftRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
