@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useServices, useStores } from '@/context/ServicesProvider';
+
+import { devSettings, type DevSettings } from '../devSettings';
+import { SAMPLE_FAMILIES, type SampleFamilyId } from '../samples/families';
+import { loadSampleFamily } from '../samples/loadSampleFamily';
+
+declare global {
+  interface Window {
+    pipitDev: {
+      loadSampleFamily: (id: SampleFamilyId) => Promise<void>;
+      updateSettings: (changes: Partial<DevSettings>) => void;
+      navigate: (path: string) => void;
+    };
+  }
+}
+
+/** Gives browser tests and scripts the dev panel's controls, as `window.pipitDev`. */
+export function AutomationBridge(): null {
+  const stores = useStores();
+  const { clock } = useServices();
+  useEffect(() => {
+    window.pipitDev = {
+      loadSampleFamily: (id) => loadSampleFamily(stores, clock, SAMPLE_FAMILIES[id]),
+      updateSettings: (changes) => void devSettings.setState(changes),
+      navigate: (path) => router.navigate(path),
+    };
+  }, [stores, clock]);
+  return null;
+}
