@@ -7,10 +7,13 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: PHONE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts?(x)`),
     moduleNameMapper,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
   };
 }
 
 module.exports = {
+  // The first screen test of a file also compiles the routes.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
@@ -18,6 +21,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: PHONE_TEST_DIRECTORIES,
       moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupStorage.ts'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
