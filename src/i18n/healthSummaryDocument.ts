@@ -10,7 +10,13 @@ import type { PottyEvent, WallClock } from '@/types';
 import type { Localizer } from './localizer';
 
 const HOURS_PER_DAY = 24;
-const COLUMN_TYPES = ['pee', 'poop', 'diaper_poop', 'accident_pee', 'accident_poop'] as const;
+export const COLUMN_TYPES = [
+  'pee',
+  'poop',
+  'diaper_poop',
+  'accident_pee',
+  'accident_poop',
+] as const;
 
 function formatWallClock({ formatDate, formatTime }: Localizer, wallClock: WallClock): string {
   return `${formatDate(wallClock.localDate, 'short')}, ${formatTime(wallClock.localTime)}`;

@@ -63,6 +63,8 @@ export type GuideSectionKind = 'list' | 'steps' | 'say' | 'emergency' | 'today' 
 export interface GuideSection {
   kind: GuideSectionKind;
   title: string;
+  /** Precedes the items of an `emergency`, `today` or `visit` section. */
+  introduction?: string;
   items: string[];
 }
 

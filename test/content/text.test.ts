@@ -9,7 +9,7 @@ interface Entry {
 }
 
 const IDENTIFIER_FIELDS = ['id', 'scriptId', 'variant', 'kind'];
-const MARKDOWN_FIELDS = ['steps', 'do', 'items', 'paragraphs'];
+const MARKDOWN_FIELDS = ['steps', 'do', 'introduction', 'items', 'paragraphs'];
 const SPOKEN_FIELDS = ['say', 'avoid'];
 
 function flattenEntries(value: unknown, path = '', field = ''): Entry[] {

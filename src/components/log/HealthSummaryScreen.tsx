@@ -2,14 +2,17 @@ import { useState, type ReactElement } from 'react';
 
 import { DocumentActions } from '@/components/shared/DocumentActions';
 import { DocumentPreview } from '@/components/shared/DocumentPreview';
+import { EVENT_ICONS } from '@/components/shared/icons';
 import { LoadFailure } from '@/components/shared/LoadFailure';
 import { ListCard, ListRow, NavigationHeader, Screen, Switch } from '@/components/shared/ui';
 import { useChildProfile } from '@/hooks/useChild';
 import { useDevice } from '@/hooks/useDevice';
 import { useHealthRecords } from '@/hooks/useEventQuery';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { buildHealthSummaryDocument } from '@/i18n/healthSummaryDocument';
+import { buildHealthSummaryDocument, COLUMN_TYPES } from '@/i18n/healthSummaryDocument';
 import { summarizeHealth } from '@/lib/healthSummary';
+
+const COLUMN_ICONS = [...COLUMN_TYPES.map((type) => EVENT_ICONS[type]), EVENT_ICONS.night_dry];
 
 export function HealthSummaryScreen(): ReactElement {
   const localizer = useLocalizer();
@@ -48,7 +51,7 @@ export function HealthSummaryScreen(): ReactElement {
           }
         />
       </ListCard>
-      <DocumentPreview document={document} />
+      <DocumentPreview document={document} columnIcons={COLUMN_ICONS} />
     </Screen>
   );
 }

@@ -9,13 +9,13 @@ import { Button, ListCard, NavigationHeader, Screen, Text } from '@/components/s
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getGuide, type GuideId, type GuideSection } from '@/lib/content';
 
-import { ArticleTitle, LinesCard, SayCard } from './articleParts';
+import { ArticleTitle } from './ArticleTitle';
+import { LinesCard } from './LinesCard';
+import { SayCard } from './SayCard';
+import { UrgencyCard } from './UrgencyCard';
 
-function GuideSectionCard({
-  section: { kind, title, items },
-}: {
-  section: GuideSection;
-}): ReactElement {
+function GuideSectionCard({ section }: { section: GuideSection }): ReactElement {
+  const { kind, title, items } = section;
   switch (kind) {
     case 'say':
       return <SayCard title={title} lines={items} />;
@@ -30,15 +30,9 @@ function GuideSectionCard({
         </LinesCard>
       );
     case 'emergency':
-      return (
-        <LinesCard title={title} lines={items} tone="danger" isTinted>
-          <HelplineButtons />
-        </LinesCard>
-      );
     case 'today':
-      return <LinesCard title={title} lines={items} tone="star" isTinted />;
     case 'visit':
-      return <LinesCard title={title} lines={items} tone="primary" isTinted />;
+      return <UrgencyCard urgency={kind} section={section} />;
   }
 }
 

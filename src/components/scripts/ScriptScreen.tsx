@@ -9,7 +9,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecords } from '@/hooks/useRecords';
 import { getScript, type ScriptId } from '@/lib/content';
 
-import { ArticleTitle, LinesCard, SayCard } from './articleParts';
+import { ArticleTitle } from './ArticleTitle';
+import { LinesCard } from './LinesCard';
+import { SayCard } from './SayCard';
 
 function FavoriteButton({ id }: { id: ScriptId }): ReactElement {
   const { t } = useLocalizer();

@@ -2,29 +2,36 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useHasLargeText } from '@/hooks/useDevice';
 import type { DocumentSection, ShareableDocument } from '@/lib/document/model';
-import { formatRowText } from '@/lib/document/text';
 
-import { Card, Column, ListItem, Mascot, Row, Section, Text } from './ui';
+import { DocumentTable } from './DocumentTable';
+import { Card, ListItem, Mascot, Row, Section, Text, type TintedIcon } from './ui';
 
-function SectionBody({ section }: { section: DocumentSection }): ReactNode {
+interface SectionBodyProps {
+  section: DocumentSection;
+  columnIcons: readonly TintedIcon[];
+}
+
+function SectionBody({ section, columnIcons }: SectionBodyProps): ReactNode {
   switch (section.kind) {
     case 'list':
       return section.items.map((item, index) => <ListItem key={index}>{item}</ListItem>);
     case 'paragraph':
       return <Text>{section.text}</Text>;
     case 'table':
-      return section.rows.map((row) => (
-        <Column key={row.label} accessible>
-          <Text preset="label">{row.label}</Text>
-          <Text preset="small" color="textMuted">
-            {formatRowText(row, section.columns)}
-          </Text>
-        </Column>
-      ));
+      return <DocumentTable {...section} columnIcons={columnIcons} />;
   }
 }
 
-export function DocumentPreview({ document }: { document: ShareableDocument }): ReactElement {
+interface DocumentPreviewProps {
+  document: ShareableDocument;
+  /** Required when `document` has a table. */
+  columnIcons?: readonly TintedIcon[];
+}
+
+export function DocumentPreview({
+  document,
+  columnIcons = [],
+}: DocumentPreviewProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <Card accessibilityLanguage={document.language}>
@@ -36,13 +43,8 @@ export function DocumentPreview({ document }: { document: ShareableDocument }): 
       </Row>
       <Text color="textMuted">{document.subtitle}</Text>
       {document.sections.map((section) => (
-        <Section
-          key={section.title}
-          title={section.title}
-          color={section.tone}
-          gap={section.kind === 'table' ? 'sm' : 'xs'}
-        >
-          <SectionBody section={section} />
+        <Section key={section.title} title={section.title} color={section.tone} gap="xs">
+          <SectionBody section={section} columnIcons={columnIcons} />
         </Section>
       ))}
       <Text preset="small" color="textMuted">

@@ -37,10 +37,10 @@ export function AdvisoryCard(): ReactElement | null {
           onPress={() => saveSettings(advisory.dismissal)}
         />
       </Row>
-      <Column gap="xs">
+      <Column gap="sm">
         <ContentParagraphs paragraphs={paragraphs} />
       </Column>
-      <Row wraps>
+      <Row wraps gap="xs">
         {advisory.kind === 'noPoop' ? (
           <Chip
             isTinted

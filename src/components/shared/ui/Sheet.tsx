@@ -60,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   handle: { alignItems: 'center', paddingVertical: spacing.sm },
   handleIndicator: {

@@ -17,7 +17,16 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, grows, style, ...props }: ColumnProps): ReactElement {
-  return <View style={[gap && { gap: spacing[gap] }, grows && styles.grow, style]} {...props} />;
+  return (
+    <View
+      style={[
+        gap && { rowGap: spacing[gap], columnGap: spacing[gap] },
+        grows && styles.grow,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 export function Row({
