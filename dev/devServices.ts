@@ -1,6 +1,7 @@
 import { toTimestamp } from '@/lib/wallClock';
 import { createPhoneServices } from '@/phoneServices';
 import type { Clock } from '@/services/clock';
+import { createCoachClient, type CoachClient } from '@/services/coachClient';
 import type { Connectivity } from '@/services/connectivity';
 import type { Services } from '@/services/services';
 
@@ -40,6 +41,13 @@ function createSwitchableConnectivity(connectivity: Connectivity): Connectivity 
   };
 }
 
+function selectCoachClient(configuredClient: CoachClient | null): CoachClient | null {
+  const { hasCoach, coachUrl } = devSettings.getState();
+  if (!hasCoach) return null;
+  if (coachUrl) return createCoachClient(coachUrl);
+  return configuredClient ?? createFakeCoachClient(() => devSettings.getState().coachMode);
+}
+
 /** The phone's services, with a clock, a connection and a coach that the dev panel controls. */
 export function createDevServices(): Services {
   const services = createPhoneServices();
@@ -47,7 +55,6 @@ export function createDevServices(): Services {
     ...services,
     clock: createOffsetClock(services.clock),
     connectivity: createSwitchableConnectivity(services.connectivity),
-    coachClient:
-      services.coachClient ?? createFakeCoachClient(() => devSettings.getState().coachMode),
+    coachClient: selectCoachClient(services.coachClient),
   };
 }

@@ -25,7 +25,7 @@ export const FAKE_COACH_MODES = {
 
 export type FakeCoachMode = keyof typeof FAKE_COACH_MODES;
 
-const SAMPLE_REPLIES: Record<Language, string> = {
+export const SAMPLE_REPLIES: Record<Language, string> = {
   en: 'This is a sample reply, as no coach server is connected.\n\nA hard moment doesn’t undo anything. Give [child] a little space, then try: “The potty is here when your body needs it.”',
   es: 'Esta es una respuesta de ejemplo, porque no hay ningún servidor conectado.\n\nUn momento difícil no borra lo aprendido. Dale a [child] un poco de espacio y luego prueba: «El orinal está aquí para cuando lo necesites».',
   fr: 'Ceci est un exemple de réponse, car aucun serveur n’est connecté.\n\nUn moment difficile n’efface rien. Laissez [child] souffler un peu, puis essayez\u00a0: «\u00a0Le pot est là quand ton corps en a besoin.\u00a0»',

@@ -4,13 +4,13 @@ import { useEffect } from 'react';
 import { useServices, useStores } from '@/context/ServicesProvider';
 
 import { devSettings, type DevSettings } from '../devSettings';
-import { SAMPLE_FAMILIES, type SampleFamilyId } from '../samples/families';
+import { SAMPLE_FAMILIES, type SampleFamily, type SampleFamilyId } from '../samples/families';
 import { loadSampleFamily } from '../samples/loadSampleFamily';
 
 declare global {
   interface Window {
     pipitDev: {
-      loadSampleFamily: (id: SampleFamilyId) => Promise<void>;
+      loadSampleFamily: (family: SampleFamilyId | SampleFamily) => Promise<void>;
       updateSettings: (changes: Partial<DevSettings>) => void;
       navigate: (path: string) => void;
     };
@@ -23,7 +23,12 @@ export function AutomationBridge(): null {
   const { clock } = useServices();
   useEffect(() => {
     window.pipitDev = {
-      loadSampleFamily: (id) => loadSampleFamily(stores, clock, SAMPLE_FAMILIES[id]),
+      loadSampleFamily: (family) =>
+        loadSampleFamily(
+          stores,
+          clock,
+          typeof family === 'string' ? SAMPLE_FAMILIES[family] : family,
+        ),
       updateSettings: (changes) => void devSettings.setState(changes),
       navigate: (path) => router.navigate(path),
     };

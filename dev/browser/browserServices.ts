@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import type { DeviceSettings } from '@/types';
 
+import { devSettings } from '../devSettings';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserReminders } from './browserReminders';
 import { systemUi } from './systemUi';
@@ -13,7 +14,7 @@ function getBrowserSettings(): DeviceSettings {
     languageTags,
     regionCode: new Intl.Locale(locale).region ?? null,
     uses24HourClock: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
-    fontScale: 1,
+    fontScale: devSettings.getState().fontScale,
   };
 }
 
