@@ -7,6 +7,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: PHONE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts?(x)`),
     moduleNameMapper,
+    clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
   };
 }

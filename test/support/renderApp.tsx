@@ -2,7 +2,10 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { ServicesProvider } from '@/context/ServicesProvider';
 
-import { createTestPhone, setUpFamily, type TestPhone } from './testPhone';
+import { createFamilyPhone, type FamilyPhoneOptions } from './familyPhone';
+import type { TestPhone } from './testPhone';
+
+type Name = string | RegExp;
 
 /** Runs `action`, then the promises and renders that follow from it. */
 export async function runAndFlush(action: () => unknown = () => undefined) {
@@ -10,6 +13,10 @@ export async function runAndFlush(action: () => unknown = () => undefined) {
     action();
     await jest.advanceTimersByTimeAsync(0);
   });
+}
+
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Launches the real routes on `phone`. renderRouter switches Jest to fake timers. */
@@ -24,14 +31,59 @@ export async function renderApp(phone: TestPhone, initialUrl = '/') {
 }
 
 /** Launches the app on a new phone whose family has finished setup. */
-export async function renderAppWithFamily(initialUrl = '/') {
-  const phone = createTestPhone();
-  await setUpFamily(phone);
+export async function renderAppWithFamily(initialUrl = '/', options?: FamilyPhoneOptions) {
+  const phone = await createFamilyPhone(options);
   await renderApp(phone, initialUrl);
   return phone;
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+/** Discards the screens and the stores, as the end of the process does, and launches again. */
+export async function relaunchApp(phone: TestPhone, initialUrl = '/') {
+  screen.unmount();
+  await renderApp(phone, initialUrl);
+}
+
+export function getControl(name: Name, role = 'button') {
+  return screen.getByRole(role, { name });
+}
+
+export function queryControl(name: Name, role = 'button') {
+  return screen.queryByRole(role, { name });
+}
+
+export function getHeading(name: Name) {
+  return screen.getByRole('heading', { name });
+}
+
+/** Returns a statistic or a badge, which a screen reader speaks as one element. */
+export function getGroup(name: Name) {
+  return screen.getByRole('group', { name });
+}
+
+export async function pressControl(name: Name, role = 'button') {
+  const control = getControl(name, role);
   await runAndFlush(() => fireEvent.press(control));
+}
+
+/** Presses each button in turn, before any write that a press starts has finished. */
+export async function pressRapidly(...names: Name[]) {
+  const controls = names.map((name) => getControl(name));
+  await runAndFlush(() => controls.forEach((control) => fireEvent.press(control)));
+}
+
+export async function enterText(label: Name, text: string) {
+  const input = screen.getByLabelText(label);
+  await runAndFlush(() => fireEvent.changeText(input, text));
+}
+
+export async function setSwitch(name: Name, value: boolean) {
+  const control = getControl(name, 'switch');
+  await runAndFlush(() => fireEvent(control, 'valueChange', value));
+}
+
+/** Opens the picker of the field with `label`, and confirms a `yyyy-MM-dd` or `HH:mm` value. */
+export async function pickDateTime(phone: TestPhone, label: string, value: string) {
+  await pressControl(new RegExp(`^${label}, `));
+  const [{ onConfirm }] = phone.services.DateTimePicker.mock.lastCall;
+  await runAndFlush(() => onConfirm(value));
 }

@@ -1,3 +1,4 @@
+import { installConsoleGuard } from './consoleGuard';
 import './setupStorage';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -8,3 +9,5 @@ jest.mock('react-native-reanimated/mock', () => ({
   makeMutable: (value) => ({ value, get: () => value, set: () => undefined }),
   useReducedMotion: () => true,
 }));
+
+installConsoleGuard();
