@@ -57,8 +57,9 @@ export function toEditedInstant(
 ): number {
   if (isSameWallClock(original, wallClock)) return original.at;
   const isFromCurrentZone = isSameWallClock(original, toTimestamp(original.at, timeZone));
-  // An event from another zone keeps its offset, so it stays in order among that date's events.
-  return isFromCurrentZone
-    ? toInstant(wallClock, timeZone)
-    : toUtcInstant(wallClock) - getUtcOffset(original);
+  const sameOffsetInstant = toUtcInstant(wallClock) - getUtcOffset(original);
+  const isOffsetValid = isSameWallClock(wallClock, toTimestamp(sameOffsetInstant, timeZone));
+  // An event from another zone or from a repeated hour keeps its offset, so it stays in order
+  // among that date's events.
+  return isFromCurrentZone && !isOffsetValid ? toInstant(wallClock, timeZone) : sameOffsetInstant;
 }
