@@ -53,7 +53,7 @@ export function canCompleteDay(day: ProgramDay, today: LocalDate): boolean {
 }
 
 export function isBeforeStart(day: ProgramDay, today: LocalDate): boolean {
-  return day.dayIndex === 1 && day.status === 'current' && !canCompleteDay(day, today);
+  return day.dayIndex === 1 && day.unlockedDate !== null && today < day.unlockedDate;
 }
 
 export function canRepeatDay(day: ProgramDay, today: LocalDate): boolean {
