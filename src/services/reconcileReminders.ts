@@ -3,6 +3,12 @@ import type { LocalTime } from '@/types';
 
 import type { Reminder, Reminders, ScheduledReminder } from './reminders';
 
+interface ReconcileResult {
+  /** By moment id. A moment whose reminder failed has no entry. */
+  notificationIds: Map<string, string>;
+  errors: unknown[];
+}
+
 function hasSameContent(first: Reminder, second: Reminder): boolean {
   return first.time === second.time && first.title === second.title && first.body === second.body;
 }
@@ -28,13 +34,13 @@ async function reconcileReminder(
 
 /**
  * Leaves exactly one notification for each of `expectedReminders`, and no others.
- * Returns the notification ids by moment id.
+ * A reminder that fails does not stop the remaining ones.
  */
 export async function reconcileReminders(
   reminders: Reminders,
   expectedReminders: readonly Reminder[],
   currentTime: LocalTime,
-): Promise<Map<string, string>> {
+): Promise<ReconcileResult> {
   const scheduledReminders = await reminders.listScheduled();
   for (const { id, momentId } of scheduledReminders) {
     if (!expectedReminders.some((expected) => expected.momentId === momentId))
@@ -42,12 +48,15 @@ export async function reconcileReminders(
   }
 
   const notificationIds = new Map<string, string>();
+  const errors: unknown[] = [];
   for (const expected of expectedReminders) {
     const existing = scheduledReminders.filter(({ momentId }) => momentId === expected.momentId);
-    notificationIds.set(
-      expected.momentId,
-      await reconcileReminder(reminders, expected, existing, currentTime),
-    );
+    try {
+      const id = await reconcileReminder(reminders, expected, existing, currentTime);
+      notificationIds.set(expected.momentId, id);
+    } catch (error) {
+      errors.push(error);
+    }
   }
-  return notificationIds;
+  return { notificationIds, errors };
 }

@@ -33,7 +33,7 @@ export function createStores(services: Services): Stores {
   const feedback = createFeedbackStore();
   const records = createRecordStore(database, services.clock, feedback);
   const localizer = createLocalizerStore(records, device);
-  const reminders = createReminderStore(services, records, localizer);
+  const reminders = createReminderStore(services, database, records, localizer);
   const coach = createCoachStore(services.coachClient, records, device);
   const session = createSessionStore({ database, records, reminders, coach, feedback });
   const actions = {

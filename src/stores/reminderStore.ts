@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Database } from '@/db/database';
 import { updateNotificationId } from '@/db/tables/routineMoments';
 import { formatReminderBody } from '@/i18n/momentText';
 import { listEnabledMoments } from '@/lib/moments';
@@ -35,6 +36,7 @@ export interface ReminderStore {
 
 export function createReminderStore(
   { reminders, clock }: Services,
+  database: Database,
   records: RecordStore,
   localizer: LocalizerStore,
 ): ReminderStore {
@@ -64,24 +66,29 @@ export function createReminderStore(
     }));
   }
 
+  /** Bypasses `records.write`, whose error says that the parent's change was not saved. */
   async function saveNotificationIds(notificationIds: Map<string, string>): Promise<void> {
     for (const moment of records.state.getState().moments) {
       const notificationId = notificationIds.get(moment.id) ?? null;
       if (notificationId === moment.notificationId) continue;
-      await records.write(['moments'], (connection) =>
+      await database.write((connection) =>
         updateNotificationId(connection, moment.id, notificationId),
       );
+      await records.reload(['moments']);
     }
   }
 
   async function runSync(options: SyncOptions): Promise<void> {
     try {
       await updatePermission(options);
-      const currentTime = clock.getNow().localTime;
-      await saveNotificationIds(
-        await reconcileReminders(reminders, listExpectedReminders(), currentTime),
+      const { notificationIds, errors } = await reconcileReminders(
+        reminders,
+        listExpectedReminders(),
+        clock.getNow().localTime,
       );
-      state.setState({ hasSyncFailed: false });
+      errors.forEach((error) => console.error(error));
+      await saveNotificationIds(notificationIds);
+      state.setState({ hasSyncFailed: errors.length > 0 });
     } catch (error) {
       console.error(error);
       state.setState({ hasSyncFailed: true });
