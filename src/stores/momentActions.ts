@@ -1,4 +1,5 @@
-import { deleteCustomMoment, insertMoment, updateMoment } from '@/db/tables/routineMoments';
+import { insertCustomMoment } from '@/db/operations/moments';
+import { deleteCustomMoment, updateMoment } from '@/db/tables/routineMoments';
 import type { RoutineMoment } from '@/types';
 
 import type { RecordStore, WriteResult } from './recordStore';
@@ -21,9 +22,7 @@ export function createMomentActions(
   return {
     addMoment: (input) =>
       syncAfterWrite(
-        write(['moments'], (connection) =>
-          insertMoment(connection, { ...input, preset: 'custom', enabled: true }),
-        ),
+        write(['moments'], (connection) => insertCustomMoment(connection, input)),
         { requestsPermission: true },
       ),
     editMoment: (id, changes) =>
