@@ -98,7 +98,11 @@ export function createCoachStore(
     const requestController = new AbortController();
     const { signal } = requestController;
     state.setState({ requestController, isRateLimited: false });
-    const saved = await records.write(['coachMessages'], saveMessage);
+    const saved = await records.write(['coachMessages'], async (connection, now) => {
+      // An earlier message is still `sending` when its outcome could not be saved.
+      await markSendingMessagesFailed(connection);
+      return saveMessage(connection, now);
+    });
     if (saved.ok && !signal.aborted) {
       onSaved?.();
       await deliverMessage(coachClient, saved.value, signal);
