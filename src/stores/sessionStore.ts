@@ -82,6 +82,7 @@ export function createSessionStore({
       if (!result.ok) return;
       coach.setDraft('');
       feedback.hideSnackbar();
+      feedback.setCelebratedBadges([]);
       await feedback.reportFailure(
         'cleanup',
         Promise.all([reminders.cancelAllReminders(), database.compact(), clearFlags()]),
