@@ -50,7 +50,7 @@ export function Composer({ canSend }: { canSend: boolean }): ReactElement {
           value={draft}
           onChangeText={setDraft}
           frameStyle={styles.inputFrame}
-          style={styles.input}
+          style={[styles.input, draft === '' && styles.emptyInput]}
         />
         <PressableScale
           aria-label={t('coach.send')}
@@ -70,6 +70,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   composer: { alignItems: 'flex-end' },
   inputFrame: { flex: 1, borderRadius: SEND_BUTTON_SIZE / 2 },
   input: { maxHeight: 120 },
+  // iOS keeps the height of the sent text until the next keystroke unless one is set.
+  emptyInput: { height: SEND_BUTTON_SIZE - 2, paddingBottom: 0 },
   sendButton: {
     width: SEND_BUTTON_SIZE,
     height: SEND_BUTTON_SIZE,

@@ -61,7 +61,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.snackbar,
     boxShadow: shadows.floating,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 220, paddingHorizontal: 12, paddingVertical: 8 },
+  // With flexShrink as well, Yoga would ignore the flexBasis and the actions would never wrap.
+  text: { flexGrow: 1, flexBasis: 220, paddingHorizontal: 12, paddingVertical: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
   action: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
 }));

@@ -34,7 +34,11 @@ export function ConfirmDialog({
   return (
     <Overlay title={title} onClose={onClose}>
       <Card isFlush style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" preset="heading">
             {title}
           </Text>

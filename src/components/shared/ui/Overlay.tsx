@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createThemedStyles } from '@/context/ThemeProvider';
@@ -14,6 +14,7 @@ export interface OverlayProps extends PropsWithChildren {
 export function Overlay({ title, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalizer();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

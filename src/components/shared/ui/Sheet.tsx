@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, hasDraggableContent, children }: SheetPr
         onClose={onClose}
         style={styles.sheet}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
             <Text role="heading" preset="heading">
               {title}

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useOptimistic, useTransition, type ReactElement } from 'react';
-import { Switch as NativeSwitch } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/ThemeProvider';
 
@@ -33,6 +33,10 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
       thumbColor={colors.onHero}
       trackColor={{ false: colors.switchOff, true: colors.switchOn }}
       ios_backgroundColor={colors.switchOff}
+      style={styles.switch}
     />
   );
 }
+
+// On iOS, React Native aligns a switch to the top of its row by default.
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

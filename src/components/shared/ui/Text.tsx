@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useTheme } from '@/context/ThemeProvider';
 import type { ColorName } from '@/theme';
@@ -9,24 +15,30 @@ interface TextProps extends NativeTextProps {
   preset?: TextPreset;
   color?: ColorName;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
   preset = 'body',
   color = 'text',
   isCentered,
+  maxFontSizeMultiplier = getMaxFontScale(preset),
   style,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  // Android caps fontSize at maxFontSizeMultiplier but keeps scaling an explicit lineHeight.
+  const usesFontLineHeight =
+    Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(preset)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles.base,
         styles[preset],
         { color: colors[color] },
         isCentered && styles.centered,
+        usesFontLineHeight && styles.fontLineHeight,
         style,
       ]}
       {...props}
@@ -38,4 +50,5 @@ const styles = StyleSheet.create({
   ...textPresets,
   base: { flexShrink: 1 },
   centered: { textAlign: 'center' },
+  fontLineHeight: { lineHeight: undefined },
 });

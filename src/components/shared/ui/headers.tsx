@@ -71,5 +71,6 @@ export function TabHeader({ eyebrow, title, action }: TabHeaderProps): ReactElem
 
 const styles = StyleSheet.create({
   action: { minWidth: ICON_BUTTON_SIZE },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink as well, Yoga would ignore the flexBasis and the row would never wrap.
+  titles: { flexGrow: 1 },
 });
