@@ -137,6 +137,21 @@ describe('the generated Android project', () => {
       `<color name="splashscreen_background">${expectedColor}</color>`,
     );
   });
+
+  test.each([
+    ['values', '#3B6A58'],
+    ['values-night', '#8FC7AF'],
+  ])('sets the accent color in %s to %s', (directory, expectedColor) => {
+    expect(readProjectFile(`${RESOURCES_PATH}/${directory}/colors.xml`)).toContain(
+      `<color name="colorAccent">${expectedColor}</color>`,
+    );
+  });
+
+  test('uses the accent color in the app theme', () => {
+    expect(readProjectFile(`${RESOURCES_PATH}/values/styles.xml`)).toContain(
+      '<item name="colorAccent">@color/colorAccent</item>',
+    );
+  });
 });
 
 describe('the generated iOS project', () => {
