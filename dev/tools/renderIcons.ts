@@ -1,13 +1,14 @@
-// Renders the PNG files that app.json references from assets/mascot.svg.
-import { readFileSync } from 'node:fs';
+// Renders the PNG files that app.json references, from the mascot.
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { buildMascotSvg } from '@/lib/mascotSvg';
+
 import { findChromiumPath } from './findChromium';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
-const MASCOT = readFileSync(path.join(ASSETS_DIRECTORY, 'mascot.svg'), 'utf8');
+const MASCOT = buildMascotSvg({ isAsleep: false });
 
 // Every layer uses the mascot's coordinates: a 120 × 120 square with its center at (60, 60).
 const MASCOT_CENTER = 60;
