@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require defers evaluation of each language's JSON. */
 import { LANGUAGES, type Language } from '@/lib/language';
 import type { SearchResult } from '@/lib/search/documents';
 import { findBestResult, rankResults } from '@/lib/search/ranking';
@@ -10,12 +9,20 @@ import {
 import type { Warning } from '@/lib/search/signs';
 import {
   compileWarningRules,
-  findWarning,
   type WarningRules,
   type WarningVocabulary,
-} from '@/lib/search/warnings';
+} from '@/lib/search/warningRules';
+import { findWarning } from '@/lib/search/warnings';
 
 import { getContent } from './content';
+import enSearch from './en/search.json';
+import enWarnings from './en/warnings.json';
+import esSearch from './es/search.json';
+import esWarnings from './es/warnings.json';
+import frSearch from './fr/search.json';
+import frWarnings from './fr/warnings.json';
+import nlSearch from './nl/search.json';
+import nlWarnings from './nl/warnings.json';
 
 export type { SearchResult, Warning };
 
@@ -24,19 +31,18 @@ interface Vocabulary {
   warnings: WarningVocabulary;
 }
 
-// Metro resolves only literal require paths.
-const VOCABULARY_LOADERS: Record<Language, () => Vocabulary> = {
-  en: () => ({ search: require('./en/search.json'), warnings: require('./en/warnings.json') }),
-  es: () => ({ search: require('./es/search.json'), warnings: require('./es/warnings.json') }),
-  fr: () => ({ search: require('./fr/search.json'), warnings: require('./fr/warnings.json') }),
-  nl: () => ({ search: require('./nl/search.json'), warnings: require('./nl/warnings.json') }),
+const VOCABULARIES: Record<Language, Vocabulary> = {
+  en: { search: enSearch, warnings: enWarnings },
+  es: { search: esSearch, warnings: esWarnings },
+  fr: { search: frSearch, warnings: frWarnings },
+  nl: { search: nlSearch, warnings: nlWarnings },
 };
 
 const searchIndexCache: Partial<Record<Language, SearchIndex>> = {};
 const warningRulesCache: Partial<Record<Language, WarningRules>> = {};
 
 function buildSearchIndex(language: Language): SearchIndex {
-  const { search, warnings } = VOCABULARY_LOADERS[language]();
+  const { search, warnings } = VOCABULARIES[language];
   return createSearchIndex(getContent(language), search, warnings);
 }
 
@@ -45,9 +51,7 @@ function getSearchIndex(language: Language): SearchIndex {
 }
 
 function getWarningRules(language: Language): WarningRules {
-  return (warningRulesCache[language] ??= compileWarningRules(
-    VOCABULARY_LOADERS[language]().warnings,
-  ));
+  return (warningRulesCache[language] ??= compileWarningRules(VOCABULARIES[language].warnings));
 }
 
 /** Returns the most urgent warning in `message`, which may be in any supported language. */

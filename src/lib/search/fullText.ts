@@ -14,8 +14,9 @@ export interface FullTextMatch {
 export interface FullTextIndex {
   hasWord: (word: string) => boolean;
   findCorrection: (word: string) => string | undefined;
-  /** The last of `words` also matches as a prefix. */
-  searchWords: (words: string[]) => Map<TopicId, FullTextMatch>;
+  hasPrefix: (prefix: string) => boolean;
+  /** With `allowsPrefix`, the last of `words` also matches as a prefix. */
+  searchWords: (words: string[], options: { allowsPrefix: boolean }) => Map<TopicId, FullTextMatch>;
 }
 
 export function createFullTextIndex(
@@ -29,7 +30,6 @@ export function createFullTextIndex(
     searchOptions: {
       boost: { title: 6, summary: 2 },
       processTerm: (word) => word,
-      prefix: (_word, index, words) => index === words.length - 1,
     },
   });
   miniSearch.addAll(documents);
@@ -37,8 +37,13 @@ export function createFullTextIndex(
     documents.flatMap(({ title, summary, body }) => [title, summary, body].flatMap(splitWords)),
   );
 
-  function searchWords(words: string[]): Map<TopicId, FullTextMatch> {
-    const matches = miniSearch.search(words.join(' '));
+  function searchWords(
+    words: string[],
+    { allowsPrefix }: { allowsPrefix: boolean },
+  ): Map<TopicId, FullTextMatch> {
+    const matches = miniSearch.search(words.join(' '), {
+      prefix: (_word, index) => allowsPrefix && index === words.length - 1,
+    });
     const bestScore = matches[0]?.score ?? 1;
     const wordCount = new Set(words).size;
     return new Map(
@@ -51,6 +56,7 @@ export function createFullTextIndex(
 
   return {
     hasWord: (word) => indexedWords.has(word),
+    hasPrefix: (prefix) => searchWords([prefix], { allowsPrefix: true }).size > 0,
     findCorrection: (word) =>
       [...indexedWords].find((indexed) => indexed[0] === word[0] && isOneEditApart(word, indexed)),
     searchWords,

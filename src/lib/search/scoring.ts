@@ -32,12 +32,16 @@ function scoreKeywords(topic: Topic, matcher: Matcher): number {
 
 /** Returns the topics related to `query`, best first. */
 export function scoreTopics(index: SearchIndex, { matcher, words }: Query): ScoredResult[] {
-  const fullTextMatches = index.fullText.searchWords(words);
+  const keywordScores = index.topics.map((topic) => ({
+    ...topic.document,
+    keywordScore: scoreKeywords(topic, matcher),
+  }));
+  // A keyword is a complete word: "wee" must not also match "week".
+  const allowsPrefix = keywordScores.every(({ keywordScore }) => keywordScore === 0);
+  const fullTextMatches = index.fullText.searchWords(words, { allowsPrefix });
 
-  return index.topics
-    .flatMap((topic) => {
-      const { id, result } = topic.document;
-      const keywordScore = scoreKeywords(topic, matcher);
+  return keywordScores
+    .flatMap(({ id, result, keywordScore }) => {
       const { relativeScore = 0, coverage = 0 } = fullTextMatches.get(id) ?? {};
       if (keywordScore === 0 && coverage < MIN_COVERAGE) return [];
       return {

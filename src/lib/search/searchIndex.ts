@@ -5,7 +5,7 @@ import { createFullTextIndex, type FullTextIndex } from './fullText';
 import { createLexicon, type Lexicon } from './lexicon';
 import { parseLists, parsePattern, type Pattern, type PatternLists } from './patterns';
 import { splitWords } from './tokens';
-import type { WarningVocabulary } from './warnings';
+import type { WarningVocabulary } from './warningRules';
 
 const STRENGTHS = ['strong', 'medium', 'weak'] as const;
 export type Strength = (typeof STRENGTHS)[number];

@@ -1,3 +1,5 @@
+export type SpellingComparator = (typed: string, word: string) => boolean;
+
 /** Returns whether one insertion, deletion, substitution or transposition turns `typed` into `word`. */
 export function isOneEditApart(typed: string, word: string): boolean {
   if (Math.abs(typed.length - word.length) > 1) return false;
@@ -12,4 +14,13 @@ export function isOneEditApart(typed: string, word: string): boolean {
     typed.slice(index + 1) === word.slice(index + 1) ||
     (isTransposed && typed.slice(index + 2) === word.slice(index + 2))
   );
+}
+
+function getConsonants(word: string): string {
+  return [...new Set(word.replace(/[aeiouy]/g, ''))].sort().join('');
+}
+
+/** Like `isOneEditApart`, but rejects a changed consonant, as between "cooking" and "choking". */
+export function isMinorMisspelling(typed: string, word: string): boolean {
+  return isOneEditApart(typed, word) && getConsonants(typed) === getConsonants(word);
 }

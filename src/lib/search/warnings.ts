@@ -1,24 +1,10 @@
-import { createLexicon, type Lexicon } from './lexicon';
+import type { Lexicon } from './lexicon';
 import { createMatcher, NEGATION_LIST, type Matcher, type Span, type TaggedToken } from './matcher';
-import { parseLists, parsePattern, type Pattern, type PatternLists } from './patterns';
-import { SIGN_IDS, WARNINGS, type SignId, type Warning } from './signs';
+import type { Pattern } from './patterns';
+import { WARNINGS, type Warning } from './signs';
+import { isMinorMisspelling } from './spelling';
 import { tokenizeText, type Token } from './tokens';
-
-export interface WarningVocabulary {
-  /** Words that lose their vowel before an apostrophe, such as the French `l`. */
-  elisions?: string[];
-  lists: Record<string, string[]>;
-  /** Harmless phrases, whose words no sign of any language may use. */
-  ignore: string[];
-  signs: Record<SignId, string[]>;
-}
-
-export interface WarningRules {
-  lists: PatternLists;
-  ignore: Pattern[];
-  signs: { warning: Warning; pattern: Pattern }[];
-  lexicon: Lexicon;
-}
+import type { WarningRules } from './warningRules';
 
 interface SignMatch {
   warning: Warning;
@@ -30,29 +16,20 @@ const NEGATION_FILLER_LIST = '@negation_filler';
 // Shorter words are too often one edit from a different word, as "thirty" is from "thirsty".
 const MIN_CORRECTED_WORD_LENGTH = 7;
 
-export function compileWarningRules(vocabulary: WarningVocabulary): WarningRules {
-  const lists = parseLists(vocabulary.lists);
-  const ignore = vocabulary.ignore.map(parsePattern);
-  const signs = WARNINGS.flatMap((warning) =>
-    SIGN_IDS[warning]
-      .flatMap((signId) => vocabulary.signs[signId])
-      .map((source) => ({ warning, pattern: parsePattern(source) })),
-  );
-  const lexicon = createLexicon(
-    [...ignore, ...signs.map((sign) => sign.pattern)],
-    lists,
-    vocabulary.elisions,
-  );
-  return { lists, ignore, signs, lexicon };
+function findUnknownWords(tokens: Token[], allRules: WarningRules[]): string[] {
+  return tokens
+    .map((token) => token.word)
+    .filter((word) => word.length >= MIN_CORRECTED_WORD_LENGTH)
+    .filter((word) => allRules.every(({ lexicon }) => lexicon.findTerms(word).length === 0));
 }
 
-function tagTokens(tokens: Token[], lexicon: Lexicon, correctsTypos: boolean): TaggedToken[] {
-  return tokens.map(({ word, clauseIndex }) => {
-    const terms = lexicon.findTerms(word);
-    const needsCorrection =
-      correctsTypos && terms.length === 0 && word.length >= MIN_CORRECTED_WORD_LENGTH;
-    return { terms: needsCorrection ? lexicon.findCorrections(word) : terms, clauseIndex };
-  });
+function tagTokens(tokens: Token[], lexicon: Lexicon, misspelledWords: string[]): TaggedToken[] {
+  return tokens.map(({ word, clauseIndex }) => ({
+    terms: misspelledWords.includes(word)
+      ? lexicon.findCorrections(word, isMinorMisspelling)
+      : lexicon.findTerms(word),
+    clauseIndex,
+  }));
 }
 
 function maskSpans(tokens: TaggedToken[], spans: Span[]): TaggedToken[] {
@@ -75,12 +52,26 @@ function isNegated(span: Span, matcher: Matcher): boolean {
   return filler !== undefined && isNegated(filler, matcher);
 }
 
-function findSigns(tokens: TaggedToken[], rules: WarningRules): SignMatch[] {
-  const matcher = createMatcher(tokens, rules.lists);
+function findSigns(matcher: Matcher, rules: WarningRules): SignMatch[] {
   return rules.signs.flatMap(({ warning, pattern }) =>
     matcher
       .findPattern(pattern)
       .map((span) => ({ warning, start: span.start, isNegated: isNegated(span, matcher) })),
+  );
+}
+
+/** Returns whether the text has a physical hint and, at another word, any second hint. */
+function hasCombinedHints(matcher: Matcher, rules: WarningRules): boolean {
+  function findStarts(hints: Pattern[]): number[] {
+    return hints.flatMap(
+      (hint) => matcher.findPattern(hint).find((span) => !isNegated(span, matcher))?.start ?? [],
+    );
+  }
+
+  const physicalStarts = findStarts(rules.physicalHints);
+  return (
+    physicalStarts.length > 0 &&
+    new Set([...physicalStarts, ...findStarts(rules.circumstantialHints)]).size > 1
   );
 }
 
@@ -94,16 +85,19 @@ export function findWarning(
   interfaceRules: WarningRules,
 ): Warning | null {
   const tokens = tokenizeText(message);
+  const unknownWords = findUnknownWords(tokens, allRules);
   const texts = allRules.map((rules) => ({
     rules,
-    taggedTokens: tagTokens(tokens, rules.lexicon, rules === interfaceRules),
+    taggedTokens: tagTokens(tokens, rules.lexicon, rules === interfaceRules ? unknownWords : []),
   }));
   const ignoredSpans = texts.flatMap(({ rules, taggedTokens }) =>
     rules.ignore.flatMap(createMatcher(taggedTokens, rules.lists).findPattern),
   );
-  const matches = texts.flatMap(({ rules, taggedTokens }) =>
-    findSigns(maskSpans(taggedTokens, ignoredSpans), rules),
-  );
+  const maskedTexts = texts.map(({ rules, taggedTokens }) => ({
+    rules,
+    matcher: createMatcher(maskSpans(taggedTokens, ignoredSpans), rules.lists),
+  }));
+  const matches = maskedTexts.flatMap(({ rules, matcher }) => findSigns(matcher, rules));
 
   // "convulsions" is also French, so the English "no convulsions" must cancel the French match.
   const negatedStarts = new Set(
@@ -112,5 +106,8 @@ export function findWarning(
   const warnings = matches
     .filter((match) => !negatedStarts.has(match.start))
     .map((match) => match.warning);
+  if (maskedTexts.some(({ rules, matcher }) => hasCombinedHints(matcher, rules))) {
+    warnings.push('visit');
+  }
   return WARNINGS.find((warning) => warnings.includes(warning)) ?? null;
 }

@@ -1,0 +1,78 @@
+import { detectWarning, findMatchingContent, searchContent } from '../../src/data/search';
+import parentQuestions from '../fixtures/search/parentQuestions.json';
+import syntheticCases from '../fixtures/search/syntheticCases.json';
+
+function measureRate(cases, predicate) {
+  const count = cases.filter(predicate).length;
+  return { count, total: cases.length, rate: count / cases.length };
+}
+
+function isInTopThree({ language, text, labels }) {
+  return searchContent(language, text)
+    .slice(0, 3)
+    .some(({ kind, id }) => kind === 'script' && labels.includes(id));
+}
+
+function hasExpectedLink({ language, text, labels }) {
+  return labels.includes(findMatchingContent(language, text)?.id ?? 'none');
+}
+
+function hasWarning({ language, text }) {
+  return detectWarning(language, text) !== null;
+}
+
+function hasExpectedWarning({ language, text, labels }) {
+  return labels.includes(detectWarning(language, text));
+}
+
+function measureAccuracy({ queries, links, flaggedMessages, otherMessages }) {
+  return {
+    topThree: measureRate(queries, isInTopThree),
+    link: measureRate(links, hasExpectedLink),
+    recall: measureRate(flaggedMessages, hasWarning),
+    falsePositives: measureRate(otherMessages, hasWarning),
+  };
+}
+
+function measureParentQuestions() {
+  const cases = parentQuestions.map((question) => ({
+    ...question,
+    language: 'en',
+    text: question.message,
+    labels: [question.expected_category, ...question.acceptable_categories],
+  }));
+  const categorizedCases = cases.filter((question) => question.expected_category !== 'none');
+  return measureAccuracy({
+    queries: categorizedCases.map((question) => ({ ...question, text: question.search_query })),
+    links: categorizedCases,
+    flaggedMessages: cases.filter((question) => question.health_flag),
+    otherMessages: cases.filter((question) => !question.health_flag),
+  });
+}
+
+function flattenCases(group) {
+  return Object.entries(syntheticCases).flatMap(([language, groups]) =>
+    Object.entries(groups[group]).flatMap(([label, texts]) =>
+      texts.map((text) => ({ language, text, labels: [label] })),
+    ),
+  );
+}
+
+function measureSyntheticCases() {
+  const messages = flattenCases('messages');
+  const emergencies = messages.filter(({ labels }) => labels.includes('emergency'));
+  return {
+    ...measureAccuracy({
+      queries: flattenCases('queries'),
+      links: flattenCases('links'),
+      flaggedMessages: messages.filter(({ labels }) => !labels.includes('none')),
+      otherMessages: messages.filter(({ labels }) => labels.includes('none')),
+    }),
+    emergencyRecall: measureRate(emergencies, hasExpectedWarning),
+  };
+}
+
+export const DATA_SETS = [
+  { name: 'parentQuestions', measure: measureParentQuestions },
+  { name: 'syntheticCases', measure: measureSyntheticCases },
+];

@@ -1,0 +1,39 @@
+import { createLexicon } from '@/lib/search/lexicon';
+import { createMatcher } from '@/lib/search/matcher';
+import { parseLists, parsePattern } from '@/lib/search/patterns';
+import { tokenizeText } from '@/lib/search/tokens';
+
+const LISTS = parseLists({ not: ['not'], diaper: ['nappy', 'pull up'] });
+const EIGHT_WORDS = 'word '.repeat(8);
+
+function matchesPattern(source, text) {
+  const pattern = parsePattern(source);
+  const lexicon = createLexicon([pattern], LISTS);
+  const tokens = tokenizeText(text).map((token) => ({
+    ...token,
+    terms: lexicon.findTerms(token.word),
+  }));
+  return createMatcher(tokens, LISTS).findPattern(pattern).length > 0;
+}
+
+describe.each([
+  ['pee|wee', 'a wee', 'a week'],
+  ['vomit*', 'vomiting', 'vomi'],
+  ['38-43 degrees', '38,5 degrees', '37.9 degrees'],
+  ['wet @diaper', 'wet pull-up', 'wet pull'],
+  ['is very? pale', 'is pale', 'is never pale'],
+  ['no pee !accidents', 'no pee today', 'no pee accidents'],
+  ['blue lips', 'blue lips', 'blue, lips'],
+  ['lips .. blue', 'lips are a bit blue', 'lips are not blue'],
+  ['^ limp $', 'cold, limp', 'a limp hug'],
+  ['hurts + pee', 'pee really hurts', `pee ${EIGHT_WORDS} hurts`],
+  ['hurts & pee', `pee ${EIGHT_WORDS} hurts`, 'it hurts'],
+])('the pattern "%s"', (source, matchingText, otherText) => {
+  test(`matches "${matchingText}"`, () => {
+    expect(matchesPattern(source, matchingText)).toBe(true);
+  });
+
+  test(`does not match "${otherText}"`, () => {
+    expect(matchesPattern(source, otherText)).toBe(false);
+  });
+});
