@@ -32,13 +32,11 @@ export async function loadHealthRecords(
   today: LocalDate,
 ): Promise<HealthRecords> {
   const startDate = getSummaryStartDate(today);
-  const lastPoop = await findLastEvent(connection, POOP_TYPES);
-  const countsStartDate =
-    lastPoop && lastPoop.localDate < startDate ? lastPoop.localDate : startDate;
+  const previousPoop = await findLastEvent(connection, POOP_TYPES, startDate);
   return {
     events: await listEventsWithFirstNight(connection, startDate, today),
-    countsByDate: await countEventsByDate(connection, countsStartDate, today),
-    lastPoop,
+    countsByDate: await countEventsByDate(connection, previousPoop?.localDate ?? startDate, today),
+    previousPoop,
   };
 }
 

@@ -35,9 +35,10 @@ export interface HealthSummary {
 export interface HealthRecords {
   /** Oldest first, from the date before the summary, whose evening belongs to its first night. */
   events: PottyEvent[];
-  /** Covers the summary and, when `lastPoop` is older, every date since. */
+  /** Covers the summary and every date since `previousPoop`. */
   countsByDate: EventCountsByDate;
-  lastPoop: PottyEvent | null;
+  /** The last poop before the summary. The first gap starts there. */
+  previousPoop: PottyEvent | null;
 }
 
 export function getSummaryStartDate(today: LocalDate): LocalDate {
@@ -63,11 +64,13 @@ function findLongestGap(poops: PottyEvent[], countsByDate: EventCountsByDate): P
 }
 
 export function summarizeHealth(records: HealthRecords, now: Timestamp): HealthSummary {
-  const { countsByDate, lastPoop } = records;
+  const { countsByDate, previousPoop } = records;
   const startDate = getSummaryStartDate(now.localDate);
   const nights = classifyNights(records.events);
   const events = records.events.filter((event) => event.localDate >= startDate);
   const poops = events.filter((event) => POOP_TYPES.includes(event.type));
+  if (previousPoop) poops.unshift(previousPoop);
+  const lastPoop = poops.at(-1);
   return {
     startDate,
     endDate: now.localDate,
@@ -76,7 +79,7 @@ export function summarizeHealth(records: HealthRecords, now: Timestamp): HealthS
       counts: countsByDate[date],
       night: nights.get(date),
     })),
-    sinceLastPoop: lastPoop && measureGap(lastPoop, now, countsByDate),
+    sinceLastPoop: lastPoop ? measureGap(lastPoop, now, countsByDate) : null,
     longestGap: findLongestGap(poops, countsByDate),
     eventsWithNotes: events.filter((event) => event.note !== ''),
   };

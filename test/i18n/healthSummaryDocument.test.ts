@@ -114,6 +114,14 @@ describe('the time since the last poop', () => {
 });
 
 describe('the longest gap', () => {
+  test('can start before the 14 dates', async () => {
+    await logEventsAt(app, '2027-01-04 09:00', ['poop']);
+    await logEventsAt(app, '2027-01-15 09:00', ['poop']);
+    await logEventsAt(app, '2027-01-16 09:00', ['poop']);
+
+    expect((await loadSummary()).longestGap).toContain(': 11 days (');
+  });
+
   beforeEach(() => logEventsAt(app, '2027-01-10 09:00', ['poop']));
 
   test('is unknown with one poop', async () => {

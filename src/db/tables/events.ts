@@ -5,6 +5,7 @@ import { getRequiredRow, type Connection, type SqlValue } from '../connection';
 
 export type EventValues = EventInput & Timestamp;
 
+const MAX_DATE = '9999-12-31';
 const OLDEST_FIRST = 'ORDER BY localDate, at, rowid';
 const NEWEST_FIRST = 'ORDER BY localDate DESC, at DESC, rowid DESC';
 
@@ -63,10 +64,12 @@ export function findFirstEvent(
 export function findLastEvent(
   connection: Connection,
   types: readonly EventType[],
+  beforeDate: LocalDate = MAX_DATE,
 ): Promise<PottyEvent | null> {
   return connection.getFirstAsync(
-    `SELECT * FROM events WHERE ${buildTypeCondition(types)} ${NEWEST_FIRST} LIMIT 1`,
-    [...types],
+    `SELECT * FROM events WHERE ${buildTypeCondition(types)} AND localDate < ?
+     ${NEWEST_FIRST} LIMIT 1`,
+    [...types, beforeDate],
   );
 }
 
