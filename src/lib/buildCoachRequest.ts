@@ -12,6 +12,21 @@ interface CoachRequestInput {
   language: string;
 }
 
+/**
+ * Removes `childName` from every text of `request`. A text that was redacted before changes only
+ * when the child has since been renamed to a word in it.
+ */
+export function redactCoachRequest(request: CoachRequest, childName: string): CoachRequest {
+  return {
+    ...request,
+    message: redactChildName(request.message, childName),
+    history: request.history.map(({ role, text }) => ({
+      role,
+      text: redactChildName(text, childName),
+    })),
+  };
+}
+
 export function buildCoachRequest({
   text,
   previousMessages,
@@ -19,17 +34,13 @@ export function buildCoachRequest({
   programDay,
   language,
 }: CoachRequestInput): CoachRequest {
-  // redactedText can contain the current name if the parent typed it before a rename.
   const history = previousMessages
     .filter(({ status }) => status === 'sent')
     .slice(-MAX_HISTORY_LENGTH)
-    .map(({ role, redactedText }) => ({ role, text: redactChildName(redactedText, child.name) }));
+    .map(({ role, redactedText }) => ({ role, text: redactedText }));
 
-  return {
-    message: redactChildName(text.trim(), child.name),
-    history,
-    ageYears: child.ageYears,
-    programDay,
-    language,
-  };
+  return redactCoachRequest(
+    { message: text.trim(), history, ageYears: child.ageYears, programDay, language },
+    child.name,
+  );
 }

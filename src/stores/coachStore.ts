@@ -8,7 +8,7 @@ import {
   markMessageSent,
   markSendingMessagesFailed,
 } from '@/db/tables/coachMessages';
-import { buildCoachRequest } from '@/lib/buildCoachRequest';
+import { buildCoachRequest, redactCoachRequest } from '@/lib/buildCoachRequest';
 import { redactChildName } from '@/lib/childNameRedaction';
 import type { CoachRequest } from '@/lib/coachRequest';
 import { isSendableMessage } from '@/lib/conversation';
@@ -53,6 +53,10 @@ export function createCoachStore(
     isRateLimited: false,
   }));
 
+  function getChildName(): string {
+    return records.state.getState().child?.name ?? '';
+  }
+
   function buildRequest(text: string, child: Child): CoachRequest {
     const { coachMessages, programDays, settings } = records.state.getState();
     return buildCoachRequest({
@@ -65,7 +69,7 @@ export function createCoachStore(
   }
 
   function saveReply(messageId: string, text: string): Promise<WriteResult> {
-    const redactedText = redactChildName(text, records.state.getState().child?.name ?? '');
+    const redactedText = redactChildName(text, getChildName());
     return records.write(['coachMessages'], async (connection, { at }) => {
       await markMessageSent(connection, messageId);
       await insertCoachMessage(
@@ -139,7 +143,10 @@ export function createCoachStore(
     retryMessage: (messageId) =>
       runRequest(async (connection) => ({
         messageId,
-        request: await markMessageSending(connection, messageId),
+        request: redactCoachRequest(
+          await markMessageSending(connection, messageId),
+          getChildName(),
+        ),
       })),
     abortRequest,
     startNewConversation() {

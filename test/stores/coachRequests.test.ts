@@ -56,6 +56,17 @@ describe('history', () => {
   });
 });
 
+test('a retry omits a name that was entered in the profile after the failure', async () => {
+  const app = await createTestApp({ profile: { name: '' } });
+  app.phone.services.coachClient.send.mockRejectedValueOnce(new Error('Network request failed'));
+  await app.coach.sendMessage('Mia cries');
+  await app.actions.saveChildProfile({ ...app.getRecords().child, name: 'Mia' });
+
+  await app.coach.retryMessage(app.getRecords().coachMessages[0].id);
+
+  expect(getLastRequest(app).message).toBe('[child] cries');
+});
+
 describe('language', () => {
   test.each([
     ['the tag of the phone by default', ['es-MX'], null, 'es-MX'],
