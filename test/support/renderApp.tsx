@@ -76,8 +76,20 @@ export async function enterText(label: Name, text: string) {
   await runAndFlush(() => fireEvent.changeText(input, text));
 }
 
+// The testing library's role query and toBeChecked recognize only the iOS switch.
+function listSwitches(name: Name) {
+  return screen.getAllByLabelText(name).filter(({ props }) => props.accessibilityRole === 'switch');
+}
+
+/** Returns the value of each switch by its label. Android's native prop is `on`. */
+export function getSwitchValues() {
+  return Object.fromEntries(
+    listSwitches(/./).map(({ props }) => [props.accessibilityLabel, props.on ?? props.value]),
+  );
+}
+
 export async function setSwitch(name: Name, value: boolean) {
-  const control = getControl(name, 'switch');
+  const [control] = listSwitches(name);
   await runAndFlush(() => fireEvent(control, 'valueChange', value));
 }
 

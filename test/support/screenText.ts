@@ -43,6 +43,10 @@ export function listEventLabels() {
   return listLabels(/^[^,]+, \d+:\d\d[^,]*, (Home|Out)/);
 }
 
+export function listHeadings() {
+  return screen.getAllByRole('heading').map(({ props }) => props.children);
+}
+
 export function listAnnouncements() {
   return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
 }
@@ -50,4 +54,9 @@ export function listAnnouncements() {
 export function getSharedText({ services }: TestPhone) {
   expect(services.shareText).toHaveBeenCalledTimes(1);
   return normalizeSpaces(services.shareText.mock.lastCall[0]);
+}
+
+export function getPrintedHtml({ services }: TestPhone) {
+  expect(services.printHtml).toHaveBeenCalledTimes(1);
+  return services.printHtml.mock.lastCall[0];
 }
