@@ -5,9 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useRecords } from '@/hooks/useRecords';
 
+import { useNotificationTap } from './useNotificationTap';
+
 /** A component of its own, so that each snackbar does not re-render the navigator. */
 function AppLifecycle(): null {
   useAppLifecycle();
+  useNotificationTap();
   return null;
 }
 
