@@ -1,19 +1,18 @@
 import { createLexicon } from '@/lib/search/lexicon';
 import { createMatcher } from '@/lib/search/matcher';
-import { parseLists, parsePattern } from '@/lib/search/patterns';
+import { normalizeLists } from '@/lib/search/patterns';
 import { tokenizeText } from '@/lib/search/tokens';
 
-const LISTS = parseLists({ not: ['not'], diaper: ['nappy', 'pull up'] });
+const LISTS = normalizeLists({ not: ['not'], diaper: ['nappy', 'pull up'] });
 const EIGHT_WORDS = 'word '.repeat(8);
 
-function matchesPattern(source, text) {
-  const pattern = parsePattern(source);
+function matchesPattern(pattern, text) {
   const lexicon = createLexicon([pattern], LISTS);
   const tokens = tokenizeText(text).map((token) => ({
     ...token,
     terms: lexicon.findTerms(token.word),
   }));
-  return createMatcher(tokens, LISTS).findPattern(pattern).length > 0;
+  return createMatcher(tokens, LISTS).findPatterns([pattern]).length > 0;
 }
 
 describe.each([

@@ -1,11 +1,8 @@
-import MiniSearch from 'minisearch';
-
-import type { SearchDocument, TopicId } from './documents';
+import type { SearchDocument } from './documents';
 import { isOneEditApart } from './spelling';
-import { splitWords } from './tokens';
 
 export interface FullTextMatch {
-  /** The BM25 score as a fraction of the best match's score. */
+  /** The score as a fraction of the best match's score. */
   relativeScore: number;
   /** The fraction of the query's words that the document contains. */
   coverage: number;
@@ -13,52 +10,76 @@ export interface FullTextMatch {
 
 export interface FullTextIndex {
   hasWord: (word: string) => boolean;
-  findCorrection: (word: string) => string | undefined;
   hasPrefix: (prefix: string) => boolean;
-  /** With `allowsPrefix`, the last of `words` also matches as a prefix. */
-  searchWords: (words: string[], options: { allowsPrefix: boolean }) => Map<TopicId, FullTextMatch>;
+  findCorrection: (word: string) => string | undefined;
+  /** Returns one match per document. With `allowsPrefix`, the last of `words` can be a prefix. */
+  searchWords: (words: string[], options: { allowsPrefix: boolean }) => FullTextMatch[];
 }
 
+const FIELD_WEIGHTS = [
+  ['titleWords', 6],
+  ['summaryWords', 2],
+  ['bodyWords', 1],
+] as const;
+
+function sumValues(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** Sums the weights of the fields of `document` that contain any of `words`. */
+function scoreFields(document: SearchDocument, words: string[]): number {
+  return sumValues(
+    FIELD_WEIGHTS.map(([field, weight]) =>
+      words.some((word) => document[field].includes(word)) ? weight : 0,
+    ),
+  );
+}
+
+/** Scans `documents` for each query: they are too few to repay building an inverted index. */
 export function createFullTextIndex(
   documents: SearchDocument[],
   stopWords: Set<string>,
 ): FullTextIndex {
-  const miniSearch = new MiniSearch<SearchDocument>({
-    fields: ['title', 'summary', 'body'],
-    tokenize: splitWords,
-    processTerm: (word) => (stopWords.has(word) ? null : word),
-    searchOptions: {
-      boost: { title: 6, summary: 2 },
-      processTerm: (word) => word,
-    },
-  });
-  miniSearch.addAll(documents);
-  const indexedWords = new Set(
-    documents.flatMap(({ title, summary, body }) => [title, summary, body].flatMap(splitWords)),
+  const wordSet = new Set(
+    FIELD_WEIGHTS.flatMap(([field]) => documents.flatMap((document) => document[field])),
   );
+  for (const word of stopWords) wordSet.delete(word);
+  const allWords = [...wordSet];
+
+  function findCompletions(prefix: string): string[] {
+    return allWords.filter((word) => word.startsWith(prefix));
+  }
+
+  /** Returns each document's field score for `word`, times its inverse document frequency. */
+  function scoreWord(word: string, isPrefix: boolean): number[] {
+    const forms = isPrefix ? findCompletions(word) : [word];
+    const scores = documents.map((document) => scoreFields(document, forms));
+    const matchCount = scores.filter((score) => score > 0).length;
+    return scores.map((score) => score * Math.log((documents.length + 1) / (matchCount + 0.5)));
+  }
 
   function searchWords(
     words: string[],
     { allowsPrefix }: { allowsPrefix: boolean },
-  ): Map<TopicId, FullTextMatch> {
-    const matches = miniSearch.search(words.join(' '), {
-      prefix: (_word, index) => allowsPrefix && index === words.length - 1,
-    });
-    const bestScore = matches[0]?.score ?? 1;
-    const wordCount = new Set(words).size;
-    return new Map(
-      matches.map(({ id, score, queryTerms }) => [
-        id as TopicId,
-        { relativeScore: score / bestScore, coverage: queryTerms.length / wordCount },
-      ]),
+  ): FullTextMatch[] {
+    const scoresByWord = [...new Set(words)].map((word) =>
+      scoreWord(word, allowsPrefix && word === words.at(-1)),
     );
+    const scoresByDocument = documents.map((_document, index) =>
+      scoresByWord.map((scores) => scores[index] ?? 0).filter((score) => score > 0),
+    );
+    const bestScore = Math.max(...scoresByDocument.map(sumValues));
+    return scoresByDocument.map((scores) => ({
+      relativeScore: sumValues(scores) / (bestScore || 1),
+      coverage: scores.length / (scoresByWord.length || 1),
+    }));
   }
 
   return {
-    hasWord: (word) => indexedWords.has(word),
-    hasPrefix: (prefix) => searchWords([prefix], { allowsPrefix: true }).size > 0,
+    hasWord: (word) => wordSet.has(word),
+    hasPrefix: (prefix) => findCompletions(prefix).length > 0,
     findCorrection: (word) =>
-      [...indexedWords].find((indexed) => indexed[0] === word[0] && isOneEditApart(word, indexed)),
+      allWords.find((indexed) => indexed[0] === word[0] && isOneEditApart(word, indexed)),
     searchWords,
   };
 }

@@ -1,4 +1,4 @@
-import { collectAlternatives, type Pattern, type PatternLists } from './patterns';
+import { collectTerms, type Pattern, type PatternLists } from './patterns';
 import type { SpellingComparator } from './spelling';
 
 /** Maps a typed word to the terms (`word`, `stem*` or `min-max`) of a vocabulary that match it. */
@@ -12,16 +12,12 @@ const MIN_STEM_LENGTH = 3;
 const MIN_CORRECTED_STEM_LENGTH = 6;
 
 function isNumeric(text: string): boolean {
-  return /^\d/.test(text);
+  return text >= '0' && text < ':';
 }
 
 function parseRange(term: string): { term: string; min: number; max: number } {
   const [min = 0, max = min] = term.split('-').map(Number);
   return { term, min, max };
-}
-
-function matchesTerm(word: string, term: string): boolean {
-  return term.endsWith('*') ? word.startsWith(term.slice(0, -1)) : word === term;
 }
 
 function isMisspelling(word: string, term: string, isSimilar: SpellingComparator): boolean {
@@ -32,27 +28,21 @@ function isMisspelling(word: string, term: string, isSimilar: SpellingComparator
   return [-1, 0, 1].some((offset) => isSimilar(word.slice(0, stem.length + offset), stem));
 }
 
-function groupByPrefix(terms: string[], prefixLength: number): (word: string) => string[] {
-  const termsByPrefix = new Map<string, string[]>();
-  for (const term of terms) {
-    const prefix = term.slice(0, prefixLength);
-    const group = termsByPrefix.get(prefix) ?? [];
-    group.push(term);
-    termsByPrefix.set(prefix, group);
-  }
-  return (word) => termsByPrefix.get(word.slice(0, prefixLength)) ?? [];
-}
-
 export function createLexicon(
   patterns: Pattern[],
   lists: PatternLists,
   elisions: string[] = [],
 ): Lexicon {
-  const allTerms = [...new Set([patterns, ...lists.values()].flat().flatMap(collectAlternatives))];
+  const termSet = collectTerms([patterns, ...lists.values()].flat());
+  const allTerms = [...termSet];
   const ranges = allTerms.filter(isNumeric).map(parseRange);
-  const getTermsByPrefix = groupByPrefix(allTerms, MIN_STEM_LENGTH);
+  const termsByInitial: Record<string, string[]> = {};
+
   // A typo seldom changes the first letter, and requiring it keeps "painted" from "fainted".
-  const getTermsByInitial = groupByPrefix(allTerms, 1);
+  function getTermsByInitial(word: string): string[] {
+    const initial = word.charAt(0);
+    return (termsByInitial[initial] ??= allTerms.filter((term) => term[0] === initial));
+  }
 
   function findTerms(word: string): string[] {
     if (isNumeric(word)) {
@@ -60,7 +50,11 @@ export function createLexicon(
       return ranges.filter(({ min, max }) => value >= min && value <= max).map(({ term }) => term);
     }
 
-    const terms = getTermsByPrefix(word).filter((term) => matchesTerm(word, term));
+    const terms = termSet.has(word) ? [word] : [];
+    for (let length = MIN_STEM_LENGTH; length <= word.length; length += 1) {
+      const stem = `${word.slice(0, length)}*`;
+      if (termSet.has(stem)) terms.push(stem);
+    }
     if (terms.length > 0) return terms;
 
     // "lecole" is "l'école" without its apostrophe.

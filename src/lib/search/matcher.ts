@@ -1,4 +1,4 @@
-import type { Pattern, PatternElement, PatternLists, Phrase } from './patterns';
+import type { Pattern, PatternLists } from './patterns';
 
 export interface TaggedToken {
   /** The lexicon terms that the token matches. */
@@ -14,12 +14,15 @@ export interface Span {
 }
 
 export interface Matcher {
-  findPattern: (pattern: Pattern) => Span[];
+  /** Returns the spans of each pattern that matches. */
+  findPatterns: (patterns: Pattern[]) => Span[][];
   findList: (reference: string) => Span[];
 }
 
 export const NEGATION_LIST = '@not';
+const GAP = '..';
 const MAX_GAP_LENGTH = 4;
+const MAX_NEARBY_DISTANCE = 7;
 
 function indexTokens(tokens: TaggedToken[]): Map<string, Span[]> {
   const spansByTerm = new Map<string, Span[]>();
@@ -44,23 +47,28 @@ function measureDistance(first: Span, second: Span): number {
   return Math.max(first.start - second.end, second.start - first.end);
 }
 
+/** Matches a pattern's first element if it has a list or one of `terms`. Faster than splitting it. */
+function createElementFilter(terms: string[]): RegExp {
+  const alternatives = terms.join('|').replace(/[*.^$]/g, '\\$&');
+  return new RegExp(`^(?:[^ |]+\\|)*(?:@|(?:${alternatives})(?![^ |]))[^ ]*`);
+}
+
 /** Returns a matcher for one text. It evaluates each of the `lists` at most once. */
 export function createMatcher(tokens: TaggedToken[], lists: PatternLists): Matcher {
-  const spansByAlternative = indexTokens(tokens);
+  const spansByTerm = indexTokens(tokens);
+  const candidateElement = createElementFilter([...spansByTerm.keys()]);
 
   function findList(reference: string): Span[] {
-    const spans =
-      spansByAlternative.get(reference) ?? lists.get(reference)?.flatMap(findPattern) ?? [];
-    spansByAlternative.set(reference, spans);
+    const spans = spansByTerm.get(reference) ?? findPatterns(lists.get(reference) ?? []).flat();
+    spansByTerm.set(reference, spans);
     return spans;
   }
 
-  function findElement({ alternatives }: PatternElement): Span[] {
+  /** `element` is one or more terms, separated by `|`. */
+  function findElement(element: string): Span[] {
     const spans: Span[] = [];
-    for (const alternative of alternatives) {
-      const matches = lists.has(alternative)
-        ? findList(alternative)
-        : spansByAlternative.get(alternative);
+    for (const term of element.split('|')) {
+      const matches = term[0] === '@' ? findList(term) : spansByTerm.get(term);
       if (matches) spans.push(...matches);
     }
     return spans;
@@ -76,10 +84,9 @@ export function createMatcher(tokens: TaggedToken[], lists: PatternLists): Match
     );
   }
 
-  function extendSpans(spans: Span[], element: PatternElement): Span[] {
-    const maxGapLength = element.followsGap ? MAX_GAP_LENGTH : 0;
-    const candidates = findElement(element);
-    if (element.isExcluded) {
+  function extendSpans(spans: Span[], element: string, maxGapLength: number): Span[] {
+    const candidates = findElement(element.replace(/[?!]/, ''));
+    if (element.startsWith('!')) {
       return spans.filter((span) => !candidates.some((next) => canJoin(span, next, maxGapLength)));
     }
 
@@ -89,29 +96,44 @@ export function createMatcher(tokens: TaggedToken[], lists: PatternLists): Match
         .map((next) => next.end);
       return [...new Set(ends)].map((end) => ({ ...span, end }));
     });
-    return element.isOptional ? [...spans, ...extendedSpans] : extendedSpans;
+    return element.endsWith('?') ? [...spans, ...extendedSpans] : extendedSpans;
   }
 
-  function findPhrase(phrase: Phrase): Span[] {
-    let spans: Span[] = [];
-    for (const element of phrase) {
-      spans = element === phrase[0] ? findElement(element) : extendSpans(spans, element);
-      if (spans.length === 0) break;
-    }
-    return spans;
+  function findPhrase(phrase: string): Span[] {
+    const [firstElement = '', ...elements] = phrase.split(' ');
+    return elements.reduce((spans, element, index) => {
+      if (spans.length === 0 || element === GAP) return spans;
+      return extendSpans(spans, element, elements[index - 1] === GAP ? MAX_GAP_LENGTH : 0);
+    }, findElement(firstElement));
   }
 
-  function findPattern({ phrase, contexts }: Pattern): Span[] {
-    let spans = findPhrase(phrase);
-    for (const context of contexts) {
-      if (spans.length === 0) break;
-      const contextSpans = findPattern(context.pattern);
-      spans = spans.filter((span) =>
-        contextSpans.some((other) => measureDistance(span, other) <= context.maxDistance),
+  function filterByContexts(spans: Span[], phrases: string[], maxDistance: number): Span[] {
+    return phrases.reduce((remainingSpans, phrase) => {
+      const contexts = remainingSpans.length > 0 ? findPhrase(phrase) : [];
+      return remainingSpans.filter((span) =>
+        contexts.some((context) => measureDistance(span, context) <= maxDistance),
       );
-    }
-    return spans;
+    }, spans);
   }
 
-  return { findPattern, findList };
+  function findPattern(pattern: Pattern): Span[] {
+    const [head = '', ...distantPhrases] = pattern.split(' & ');
+    const [phrase = '', ...nearbyPhrases] = head.split(' + ');
+    const spans = filterByContexts(findPhrase(phrase), nearbyPhrases, MAX_NEARBY_DISTANCE);
+    return filterByContexts(spans, distantPhrases, Infinity);
+  }
+
+  function matchesFirstElement(pattern: Pattern): boolean {
+    const element = candidateElement.exec(pattern)?.[0];
+    return element !== undefined && findElement(element).length > 0;
+  }
+
+  function findPatterns(patterns: Pattern[]): Span[][] {
+    return patterns
+      .filter(matchesFirstElement)
+      .map(findPattern)
+      .filter((spans) => spans.length > 0);
+  }
+
+  return { findPatterns, findList };
 }

@@ -20,7 +20,7 @@ function findTitleMatches(index: SearchIndex, query: string): SearchResult[] {
   if (words.every((word) => index.stopWords.has(word))) return [];
   return index.topics
     .filter(({ titleWords }) => words.every((word, wordIndex) => word === titleWords[wordIndex]))
-    .map((topic) => topic.document.result);
+    .map((topic) => topic.result);
 }
 
 function getWarningGuides(warning: Warning | null): SearchResult[] {

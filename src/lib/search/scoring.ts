@@ -19,13 +19,15 @@ const MIN_COVERAGE = 0.7;
 function scoreKeywords(topic: Topic, matcher: Matcher): number {
   const countedIndexes = new Set<number>();
   let score = 0;
-  for (const { pattern, strength } of topic.keywords) {
-    const span = matcher
-      .findPattern(pattern)
-      .find(({ start, end }) => !countedIndexes.has(start) && !countedIndexes.has(end - 1));
-    if (!span) continue;
-    countedIndexes.add(span.start).add(span.end - 1);
-    score += KEYWORD_WEIGHTS[strength];
+  for (const { patterns, strength } of topic.keywords) {
+    for (const spans of matcher.findPatterns(patterns)) {
+      const span = spans.find(
+        ({ start, end }) => !countedIndexes.has(start) && !countedIndexes.has(end - 1),
+      );
+      if (!span) continue;
+      countedIndexes.add(span.start).add(span.end - 1);
+      score += KEYWORD_WEIGHTS[strength];
+    }
   }
   return score;
 }
@@ -33,7 +35,7 @@ function scoreKeywords(topic: Topic, matcher: Matcher): number {
 /** Returns the topics related to `query`, best first. */
 export function scoreTopics(index: SearchIndex, { matcher, words }: Query): ScoredResult[] {
   const keywordScores = index.topics.map((topic) => ({
-    ...topic.document,
+    result: topic.result,
     keywordScore: scoreKeywords(topic, matcher),
   }));
   // A keyword is a complete word: "wee" must not also match "week".
@@ -41,8 +43,8 @@ export function scoreTopics(index: SearchIndex, { matcher, words }: Query): Scor
   const fullTextMatches = index.fullText.searchWords(words, { allowsPrefix });
 
   return keywordScores
-    .flatMap(({ id, result, keywordScore }) => {
-      const { relativeScore = 0, coverage = 0 } = fullTextMatches.get(id) ?? {};
+    .flatMap(({ result, keywordScore }, topicIndex) => {
+      const { relativeScore = 0, coverage = 0 } = fullTextMatches[topicIndex] ?? {};
       if (keywordScore === 0 && coverage < MIN_COVERAGE) return [];
       return {
         result,

@@ -3,7 +3,7 @@ import type { Content } from '@/lib/content';
 import { createDocuments, type SearchDocument, type TopicId } from './documents';
 import { createFullTextIndex, type FullTextIndex } from './fullText';
 import { createLexicon, type Lexicon } from './lexicon';
-import { parseLists, parsePattern, type Pattern, type PatternLists } from './patterns';
+import { normalizeLists, normalizePatterns, type Pattern, type PatternLists } from './patterns';
 import { splitWords } from './tokens';
 import type { WarningVocabulary } from './warningRules';
 
@@ -16,11 +16,9 @@ export interface SearchVocabulary {
   topics: Record<TopicId, Record<Strength, string[]>>;
 }
 
-export interface Topic {
-  document: SearchDocument;
-  titleWords: string[];
+export interface Topic extends SearchDocument {
   /** Ordered from strongest to weakest. */
-  keywords: { pattern: Pattern; strength: Strength }[];
+  keywords: { strength: Strength; patterns: Pattern[] }[];
 }
 
 export interface SearchIndex {
@@ -37,26 +35,22 @@ export function createSearchIndex(
   vocabulary: SearchVocabulary,
   warningVocabulary: WarningVocabulary,
 ): SearchIndex {
-  const documents = createDocuments(content);
-  const topics = documents.map((document) => ({
-    document,
-    titleWords: splitWords(document.title),
-    keywords: STRENGTHS.flatMap((strength) =>
-      vocabulary.topics[document.id][strength].map((source) => ({
-        pattern: parsePattern(source),
-        strength,
-      })),
-    ),
+  const topics = createDocuments(content).map((document) => ({
+    ...document,
+    keywords: STRENGTHS.map((strength) => ({
+      strength,
+      patterns: normalizePatterns(vocabulary.topics[document.result.id][strength]),
+    })),
   }));
-  const stopWords = new Set(vocabulary.stopWords.flatMap(splitWords));
-  const lists = parseLists({ ...warningVocabulary.lists, ...vocabulary.lists });
-  const patterns = topics.flatMap((topic) => topic.keywords.map((keyword) => keyword.pattern));
+  const stopWords = new Set(splitWords(vocabulary.stopWords.join(' ')));
+  const lists = normalizeLists({ ...warningVocabulary.lists, ...vocabulary.lists });
+  const patterns = topics.flatMap((topic) => topic.keywords.flatMap((group) => group.patterns));
 
   return {
     topics,
     stopWords,
     lists,
     lexicon: createLexicon(patterns, lists, warningVocabulary.elisions),
-    fullText: createFullTextIndex(documents, stopWords),
+    fullText: createFullTextIndex(topics, stopWords),
   };
 }

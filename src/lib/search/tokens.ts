@@ -1,3 +1,5 @@
+import { MAX_MESSAGE_LENGTH } from '@/lib/coachRequest';
+
 export interface Token {
   word: string;
   /** Index of the run of words between two punctuation marks. */
@@ -6,29 +8,33 @@ export interface Token {
 
 const APOSTROPHES = /[‘’ʼ`´]/g;
 // English and Dutch contractions (won't, he's, z'n) become one word. French elisions (l'école) split.
-const CONTRACTION_APOSTROPHE = /(?<=\p{L})'(?=(?:t|s|m|d|n|r|re|ve|ll)(?!\p{L}))/gu;
+const CONTRACTION_APOSTROPHE = /'(?<=[a-z]')(?=(?:t|s|m|d|n|r|re|ve|ll)\b)/g;
 const CLAUSE_SEPARATOR = /[;:!?¿¡…—()\n]|[.,](?!\d)|(?<!\d)[.,]/;
-const WORD_OR_NUMBER = /\p{L}+|\d+(?:[.,]\d+)?|°/gu;
+const WORD_OR_NUMBER = /[a-z]+|\d+(?:[.,]\d+)?|°/g;
 
 /** Lowercases `text` and removes its accents and ligatures. */
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/œ/g, 'oe')
     .replace(/ĳ/g, 'ij');
 }
 
-export function tokenizeText(text: string): Token[] {
-  return normalizeText(text.replace(APOSTROPHES, "'"))
-    .replace(CONTRACTION_APOSTROPHE, '')
-    .split(CLAUSE_SEPARATOR)
-    .flatMap((clause, clauseIndex) =>
-      (clause.match(WORD_OR_NUMBER) ?? []).map((word) => ({ word, clauseIndex })),
-    );
+export function splitWords(text: string): string[] {
+  return (
+    normalizeText(text.replace(APOSTROPHES, "'"))
+      .replace(CONTRACTION_APOSTROPHE, '')
+      .match(WORD_OR_NUMBER) ?? []
+  );
 }
 
-export function splitWords(text: string): string[] {
-  return tokenizeText(text).map((token) => token.word);
+/** Truncates `text` to `MAX_MESSAGE_LENGTH`, because matching is quadratic in repeated words. */
+export function tokenizeText(text: string): Token[] {
+  return text
+    .trim()
+    .slice(0, MAX_MESSAGE_LENGTH)
+    .split(CLAUSE_SEPARATOR)
+    .flatMap((clause, clauseIndex) => splitWords(clause).map((word) => ({ word, clauseIndex })));
 }

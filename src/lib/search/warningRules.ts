@@ -1,5 +1,5 @@
 import { createLexicon, type Lexicon } from './lexicon';
-import { parseLists, parsePattern, type Pattern, type PatternLists } from './patterns';
+import { normalizeLists, normalizePatterns, type Pattern, type PatternLists } from './patterns';
 import { SIGN_IDS, WARNINGS, type SignId, type Warning } from './signs';
 
 export interface WarningVocabulary {
@@ -16,25 +16,24 @@ export interface WarningVocabulary {
 export interface WarningRules {
   lists: PatternLists;
   ignore: Pattern[];
-  signs: { warning: Warning; pattern: Pattern }[];
+  signs: { warning: Warning; patterns: Pattern[] }[];
   physicalHints: Pattern[];
   circumstantialHints: Pattern[];
   lexicon: Lexicon;
 }
 
 export function compileWarningRules(vocabulary: WarningVocabulary): WarningRules {
-  const lists = parseLists(vocabulary.lists);
-  const ignore = vocabulary.ignore.map(parsePattern);
-  const signs = WARNINGS.flatMap((warning) =>
-    SIGN_IDS[warning]
-      .flatMap((signId) => vocabulary.signs[signId])
-      .map((source) => ({ warning, pattern: parsePattern(source) })),
-  );
-  const physicalHints = vocabulary.hints.physical.map(parsePattern);
-  const circumstantialHints = vocabulary.hints.circumstantial.map(parsePattern);
+  const lists = normalizeLists(vocabulary.lists);
+  const ignore = normalizePatterns(vocabulary.ignore);
+  const signs = WARNINGS.map((warning) => ({
+    warning,
+    patterns: normalizePatterns(SIGN_IDS[warning].flatMap((signId) => vocabulary.signs[signId])),
+  }));
+  const physicalHints = normalizePatterns(vocabulary.hints.physical);
+  const circumstantialHints = normalizePatterns(vocabulary.hints.circumstantial);
   const patterns = [
     ...ignore,
-    ...signs.map((sign) => sign.pattern),
+    ...signs.flatMap((sign) => sign.patterns),
     ...physicalHints,
     ...circumstantialHints,
   ];

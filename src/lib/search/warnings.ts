@@ -53,9 +53,10 @@ function isNegated(span: Span, matcher: Matcher): boolean {
 }
 
 function findSigns(matcher: Matcher, rules: WarningRules): SignMatch[] {
-  return rules.signs.flatMap(({ warning, pattern }) =>
+  return rules.signs.flatMap(({ warning, patterns }) =>
     matcher
-      .findPattern(pattern)
+      .findPatterns(patterns)
+      .flat()
       .map((span) => ({ warning, start: span.start, isNegated: isNegated(span, matcher) })),
   );
 }
@@ -63,9 +64,9 @@ function findSigns(matcher: Matcher, rules: WarningRules): SignMatch[] {
 /** Returns whether the text has a physical hint and, at another word, any second hint. */
 function hasCombinedHints(matcher: Matcher, rules: WarningRules): boolean {
   function findStarts(hints: Pattern[]): number[] {
-    return hints.flatMap(
-      (hint) => matcher.findPattern(hint).find((span) => !isNegated(span, matcher))?.start ?? [],
-    );
+    return matcher
+      .findPatterns(hints)
+      .flatMap((spans) => spans.find((span) => !isNegated(span, matcher))?.start ?? []);
   }
 
   const physicalStarts = findStarts(rules.physicalHints);
@@ -91,7 +92,7 @@ export function findWarning(
     taggedTokens: tagTokens(tokens, rules.lexicon, rules === interfaceRules ? unknownWords : []),
   }));
   const ignoredSpans = texts.flatMap(({ rules, taggedTokens }) =>
-    rules.ignore.flatMap(createMatcher(taggedTokens, rules.lists).findPattern),
+    createMatcher(taggedTokens, rules.lists).findPatterns(rules.ignore).flat(),
   );
   const maskedTexts = texts.map(({ rules, taggedTokens }) => ({
     rules,
