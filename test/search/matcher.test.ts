@@ -27,6 +27,7 @@ describe.each([
   ['^ limp $', 'cold, limp', 'a limp hug'],
   ['hurts + pee', 'pee really hurts', `pee ${EIGHT_WORDS} hurts`],
   ['hurts & pee', `pee ${EIGHT_WORDS} hurts`, 'it hurts'],
+  ['sore & red + pee', `sore ${EIGHT_WORDS} red pee`, `sore red ${EIGHT_WORDS} pee`],
 ])('the pattern "%s"', (source, matchingText, otherText) => {
   test(`matches "${matchingText}"`, () => {
     expect(matchesPattern(source, matchingText)).toBe(true);

@@ -67,6 +67,16 @@ describe('searchContent', () => {
     expect(searchIds(language, query)[0]).toBe(expectedId);
   });
 
+  test('reads only the first 1,000 characters of a 20,000-character query', () => {
+    const query = `${'no pee hurts poop '.repeat(1111)}autism`;
+
+    expect(searchIds('en', query)).toEqual(searchIds('en', query.slice(0, 1000)));
+  });
+
+  test('finds a guide by a word of its body', () => {
+    expect(searchIds('en', 'earshot')).toContain('temper');
+  });
+
   test('keeps the best script in the top three when several guides match', () => {
     const ids = searchIds('en', 'autistic constipated daycare stickers');
 

@@ -1,15 +1,8 @@
 import { LANGUAGES } from '@/lib/language';
-import { collectAlternatives, parsePattern } from '@/lib/search/patterns';
+import { collectTerms, normalizePatterns } from '@/lib/search/patterns';
 
-const VALID_ALTERNATIVE = /^([a-z]+|[a-z]{3,}\*|@[a-z_]+|[\d.]+(-[\d.]+)?|[$^°])$/;
-
-function startsWithRequiredElement({ phrase: [element], contexts }) {
-  return (
-    !element.isOptional &&
-    !element.isExcluded &&
-    contexts.every(({ pattern }) => startsWithRequiredElement(pattern))
-  );
-}
+const VALID_TERM = /^([a-z]+|[a-z]{3,}\*|@[a-z_]+|[\d.]+(-[\d.]+)?|[$^°+&])$/;
+const INVALID_PHRASE_START = /(^| [+&] )(!|\.\.|\S*\?)/;
 
 describe.each(LANGUAGES)('the %s vocabulary', (language) => {
   const search = jest.requireActual(`@/data/${language}/search.json`);
@@ -22,23 +15,21 @@ describe.each(LANGUAGES)('the %s vocabulary', (language) => {
     search.lists,
     ...Object.values(search.topics),
   ].flatMap((group) => Object.values(group).flat());
-  const alternatives = [...new Set(sources.map(parsePattern).flatMap(collectAlternatives))];
+  const terms = [...collectTerms(normalizePatterns(sources))];
 
-  test('has only well-formed alternatives', () => {
-    expect(alternatives.filter((alternative) => !VALID_ALTERNATIVE.test(alternative))).toEqual([]);
+  test('has only well-formed terms', () => {
+    expect(terms.filter((term) => !VALID_TERM.test(term))).toEqual([]);
   });
 
   test('starts every phrase with a required element', () => {
-    expect(sources.filter((source) => !startsWithRequiredElement(parsePattern(source)))).toEqual(
-      [],
-    );
+    expect(sources.filter((source) => INVALID_PHRASE_START.test(source))).toEqual([]);
   });
 
   test('defines exactly the lists that its patterns and the matcher refer to, once each', () => {
     const definedLists = [warnings.lists, search.lists]
       .flatMap(Object.keys)
       .map((name) => `@${name}`);
-    const references = alternatives.filter((alternative) => alternative.startsWith('@'));
+    const references = terms.filter((term) => term.startsWith('@'));
     const expectedLists = new Set([...references, '@not', '@negation_filler', '@training']);
 
     expect(definedLists.sort()).toEqual([...expectedLists].sort());

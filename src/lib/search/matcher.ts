@@ -107,20 +107,20 @@ export function createMatcher(tokens: TaggedToken[], lists: PatternLists): Match
     }, findElement(firstElement));
   }
 
-  function filterByContexts(spans: Span[], phrases: string[], maxDistance: number): Span[] {
-    return phrases.reduce((remainingSpans, phrase) => {
-      const contexts = remainingSpans.length > 0 ? findPhrase(phrase) : [];
+  function filterByContexts(spans: Span[], contexts: Pattern[], maxDistance: number): Span[] {
+    return contexts.reduce((remainingSpans, context) => {
+      const contextSpans = remainingSpans.length > 0 ? findPattern(context) : [];
       return remainingSpans.filter((span) =>
-        contexts.some((context) => measureDistance(span, context) <= maxDistance),
+        contextSpans.some((other) => measureDistance(span, other) <= maxDistance),
       );
     }, spans);
   }
 
   function findPattern(pattern: Pattern): Span[] {
-    const [head = '', ...distantPhrases] = pattern.split(' & ');
-    const [phrase = '', ...nearbyPhrases] = head.split(' + ');
-    const spans = filterByContexts(findPhrase(phrase), nearbyPhrases, MAX_NEARBY_DISTANCE);
-    return filterByContexts(spans, distantPhrases, Infinity);
+    const [head = '', ...distantContexts] = pattern.split(' & ');
+    const [phrase = '', ...nearbyContexts] = head.split(' + ');
+    const spans = filterByContexts(findPhrase(phrase), nearbyContexts, MAX_NEARBY_DISTANCE);
+    return filterByContexts(spans, distantContexts, Infinity);
   }
 
   function matchesFirstElement(pattern: Pattern): boolean {

@@ -10,13 +10,15 @@ export interface Query {
 }
 
 const MIN_COMPLETED_WORD_LENGTH = 3;
-const MIN_CORRECTED_WORD_LENGTH = 4;
+const MIN_CORRECTED_QUERY_WORD_LENGTH = 4;
+// A message has many short words that are one edit from a keyword, as "cave" is from "cafe".
+const MIN_CORRECTED_MESSAGE_WORD_LENGTH = 7;
 
 /** Looks `token` up as typed, then as a prefix if `allowsPrefix`, then as a typo. */
 function resolveToken(
   index: SearchIndex,
   token: Token,
-  allowsPrefix: boolean,
+  { allowsPrefix, minCorrectedLength }: { allowsPrefix: boolean; minCorrectedLength: number },
 ): Token & TaggedToken {
   const { lexicon, fullText, stopWords } = index;
   const { word } = token;
@@ -29,7 +31,7 @@ function resolveToken(
     if (completions.length > 0 || fullText.hasPrefix(word)) return { ...token, terms: completions };
   }
 
-  if (word.length < MIN_CORRECTED_WORD_LENGTH) return { ...token, terms };
+  if (word.length < minCorrectedLength) return { ...token, terms };
   return {
     ...token,
     word: fullText.findCorrection(word) ?? word,
@@ -44,7 +46,12 @@ export function parseQuery(
   { isTyping }: { isTyping: boolean },
 ): Query {
   const tokens = tokenizeText(text).map((token, tokenIndex, { length }) =>
-    resolveToken(index, token, isTyping && tokenIndex === length - 1),
+    resolveToken(index, token, {
+      allowsPrefix: isTyping && tokenIndex === length - 1,
+      minCorrectedLength: isTyping
+        ? MIN_CORRECTED_QUERY_WORD_LENGTH
+        : MIN_CORRECTED_MESSAGE_WORD_LENGTH,
+    }),
   );
   // A lone stop word stays, since "a" is also the start of "accidents".
   const words = tokens

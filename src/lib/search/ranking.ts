@@ -10,6 +10,8 @@ const MIN_RELATIVE_SCORE = 0.26;
 const MAX_BEST_SCRIPT_INDEX = 2;
 // How many times a script's score a guide needs to replace it as the link under a message.
 const MIN_GUIDE_SCORE_RATIO = 1.5;
+// A message with this many words, stop words aside, is assumed to be about training.
+const MIN_TRAINING_WORD_COUNT = 4;
 const TRAINING_LIST = '@training';
 const TEMPER_GUIDE: SearchResult = { kind: 'guide', id: 'temper' };
 const PEDIATRICIAN_GUIDE: SearchResult = { kind: 'guide', id: 'pediatrician' };
@@ -78,7 +80,9 @@ export function findBestResult(
   if (!best) return null;
 
   // "Good night" and "I sold my car" contain keywords but are about neither a child nor training.
-  const isAboutTraining = query.matcher.findList(TRAINING_LIST).length > 0;
+  const isAboutTraining =
+    query.words.length >= MIN_TRAINING_WORD_COUNT ||
+    query.matcher.findList(TRAINING_LIST).length > 0;
   if (!isAboutTraining && best.result.id !== TEMPER_GUIDE.id) return null;
 
   const bestScript = findBestScript(scoredResults);
