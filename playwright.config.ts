@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromiumPath } from './dev/tools/findChromium';
 import { LOCALES, PHONE_VIEWPORT, TIME_ZONE } from './e2e/support/devices';
+import { getLaunchOptions } from './e2e/support/launchOptions';
 
 export default defineConfig({
   testDir: 'e2e/tests',
@@ -14,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: process.env.PREVIEW_URL,
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: getLaunchOptions(),
     viewport: PHONE_VIEWPORT,
     locale: LOCALES.en,
     timezoneId: TIME_ZONE,

@@ -1,3 +1,4 @@
+import { NEXT_WAKE_UP_TIME } from '../support/devices';
 import {
   completeChildSetup,
   openBrief,
@@ -6,8 +7,6 @@ import {
   openSettingsRow,
 } from '../support/flows';
 import type { StateCatalogue } from './types';
-
-const WAKE_UP_TIME = Date.parse('2027-03-12T07:00:00Z');
 
 /** The dev panel, and the browser's stand-ins for a phone's system interface. */
 export const PREVIEW_STATES: StateCatalogue = {
@@ -60,7 +59,7 @@ export const PREVIEW_STATES: StateCatalogue = {
   },
   'preview-reminder': async (app, t) => {
     await app.launchWithFamily('midProgram');
-    await app.updateSettings({ clockOffsetMs: WAKE_UP_TIME - Date.now() });
+    await app.updateSettings({ clockOffsetMs: NEXT_WAKE_UP_TIME - Date.now() });
     await app.waitForText(t('reminders.body', { moment: t('moments.presets.wake') }));
   },
 };

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LANGUAGES, type Language } from '@/lib/language';
+// Knip loads the Playwright configuration without the @/ alias.
+import { LANGUAGES, type Language } from '../../src/lib/language';
 
 /** Every locale file has the same keys, so the difference in length is that of the texts. */
 function countCharacters(language: Language): number {

@@ -84,6 +84,12 @@ export class AppDriver {
     await this.getButton(label, this.page.getByRole('dialog')).click();
   }
 
+  /** Taps the backdrop, at a corner that no sheet covers. */
+  async closeDialog(): Promise<void> {
+    const backdrop = this.getButton(this.t('common.close'), this.page.getByRole('dialog'));
+    await backdrop.click({ position: { x: 4, y: 4 } });
+  }
+
   async openTab(name: TabName): Promise<void> {
     await this.getTab(name).click();
   }

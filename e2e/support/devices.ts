@@ -13,3 +13,5 @@ export const LOCALES: Record<Language, string> = {
 export const TIME_ZONE = 'UTC';
 /** The app's clock at launch: a Thursday evening, after the last event of every sample family. */
 export const LAUNCH_TIME = Date.parse('2027-03-11T19:40:00Z');
+/** When the wake-up moment is next due. */
+export const NEXT_WAKE_UP_TIME = Date.parse('2027-03-12T07:00:00Z');
