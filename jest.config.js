@@ -13,7 +13,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  // The first screen test of a file also compiles the routes.
+  // A screen test renders the whole app, which takes seconds on a busy machine.
   testTimeout: 120_000,
   projects: [
     {

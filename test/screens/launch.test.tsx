@@ -175,6 +175,7 @@ describe('a notification tap', () => {
     expect(getHeading('Mia’s day')).toBeOnTheScreen();
     expect(screen.getAllByText('Mia’s day', { includeHiddenElements: true }).length).toBe(1);
     expect(router.canDismiss()).toBe(false);
+    expect(screen).toHavePathname('/today');
   }
 
   test.each([

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '@/context/ServicesProvider';
 
@@ -6,6 +6,12 @@ import { createFamilyPhone, type FamilyPhoneOptions } from './familyPhone';
 import type { TestPhone } from './testPhone';
 
 type Name = string | RegExp;
+
+const ROUTES_DIRECTORY = './app';
+
+// With a cold Babel cache, compiling the routes inside the first test could exceed its timeout.
+const requireRoute = getMockContext(ROUTES_DIRECTORY);
+requireRoute.keys().forEach((path) => requireRoute(path));
 
 /** Runs `action`, then the promises and renders that follow from it. */
 export async function runAndFlush(action: () => unknown = () => undefined) {
@@ -21,7 +27,7 @@ export async function advanceTimers(durationMs: number) {
 
 /** Launches the real routes on `phone`. renderRouter switches Jest to fake timers. */
 export async function renderApp(phone: TestPhone, initialUrl = '/') {
-  renderRouter('./app', {
+  renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => (
       <ServicesProvider services={phone.services}>{children}</ServicesProvider>

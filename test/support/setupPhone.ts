@@ -7,7 +7,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   makeMutable: (value) => ({ value, get: () => value, set: () => undefined }),
-  useReducedMotion: () => true,
+  useReducedMotion: jest.fn(() => true),
 }));
 
 installConsoleGuard();

@@ -1,0 +1,296 @@
+import { screen } from 'expo-router/testing-library';
+
+import { getContent } from '@/data/content';
+
+import { createFamilyPhone } from '../support/familyPhone';
+import {
+  getControl,
+  getGroup,
+  getHeading,
+  pressControl,
+  pressRapidly,
+  queryControl,
+  relaunchApp,
+  renderApp,
+  renderAppWithFamily,
+  runAndFlush,
+} from '../support/renderApp';
+import {
+  expectContentLines,
+  getEnglishCard,
+  getEnglishScript,
+  listLabels,
+} from '../support/screenText';
+
+const { cards } = getContent('en');
+
+describe('day card', () => {
+  test('shows the Focus, Normal and Don’t-worry sections', async () => {
+    const { focus, steps, normal, dontWorry } = getEnglishCard(1);
+
+    await renderAppWithFamily();
+
+    expectContentLines([focus, ...steps, ...normal, ...dontWorry]);
+  });
+
+  test('shows the night tip with night training', async () => {
+    await renderAppWithFamily('/', { profile: { nightTraining: true } });
+
+    expectContentLines([getEnglishCard(1).nightTip]);
+  });
+
+  test('has no night tip without night training', async () => {
+    await renderAppWithFamily('/', { profile: { nightTraining: false } });
+
+    expect(screen.queryByText(getEnglishCard(1).nightTip)).toBeNull();
+  });
+
+  test('shows a name with Markdown and template characters as typed', async () => {
+    const name = '**Mi_a_** <b>&"$& {{name}}';
+    const step = getEnglishCard(1).steps.find((line) => line.includes('{{name}}'));
+
+    await renderAppWithFamily('/', { profile: { name } });
+
+    expect(getHeading(`${name}’s day`)).toBeOnTheScreen();
+    expect(screen.getByText(step.replace('{{name}}', () => name))).toBeOnTheScreen();
+  });
+
+  test('links to its related script', async () => {
+    const { title } = getEnglishScript(getEnglishCard(1).scriptId);
+    await renderAppWithFamily();
+
+    await pressControl(`Handy today: ${title}`);
+
+    expect(getHeading(title)).toBeOnTheScreen();
+  });
+});
+
+describe('before a future start', () => {
+  const options = { now: '2027-01-10 15:00', profile: { startDate: '2027-01-16' } };
+
+  test('logging works', async () => {
+    await renderAppWithFamily('/', options);
+
+    await pressControl('Pee');
+
+    expect(getGroup('1 Success')).toBeOnTheScreen();
+  });
+
+  test('Today links to the Getting ready guide', async () => {
+    await renderAppWithFamily('/', options);
+
+    await pressControl('Getting ready');
+
+    expect(getHeading('Getting ready')).toBeOnTheScreen();
+  });
+
+  test('Mark day done appears on the start date', async () => {
+    const phone = await renderAppWithFamily('/', options);
+
+    await runAndFlush(() => phone.clock.setWallClock('2027-01-16 00:00'));
+
+    expect(getControl('Mark day done')).toBeOnTheScreen();
+    expect(screen.queryByText(/^You start on/)).toBeNull();
+  });
+});
+
+describe('date change', () => {
+  test('midnight resets today’s tallies and keeps the star total', async () => {
+    const phone = await renderAppWithFamily('/', { now: '2027-01-10 23:59' });
+    await pressRapidly('Pee', 'Accident');
+
+    await runAndFlush(() => phone.clock.setWallClock('2027-01-11 00:00'));
+
+    expect(listLabels(/^\d+ (Success|Accident|Star)/)).toEqual([
+      '0 Successes',
+      '0 Accidents',
+      '0 Stars today',
+    ]);
+    expect(getControl('Rewards, 1 star')).toBeOnTheScreen();
+  });
+
+  test('returning to the foreground on a later date resets today’s tallies', async () => {
+    const phone = await renderAppWithFamily();
+    await pressControl('Pee');
+
+    phone.clock.setWallClockSilently('2027-01-11 07:00');
+    await runAndFlush(phone.emitForeground);
+
+    expect(getGroup('0 Successes')).toBeOnTheScreen();
+  });
+});
+
+describe('next moment', () => {
+  async function renderWithMoments(now: string, promptAnswer = 'granted') {
+    const phone = await createFamilyPhone({ now });
+    phone.reminders.setPromptAnswer(promptAnswer);
+    await phone.enableMoments('wake', 'bath');
+    await renderApp(phone);
+    return phone;
+  }
+
+  test('is the first enabled moment after the current time', async () => {
+    await renderWithMoments('2027-01-10 15:00');
+
+    expect(getControl('Next: Before bath, 6:30 PM')).toBeOnTheScreen();
+  });
+
+  test('becomes tomorrow’s first once the last has passed', async () => {
+    const phone = await renderWithMoments('2027-01-10 18:30');
+
+    await runAndFlush(() => phone.clock.setWallClock('2027-01-10 18:31'));
+
+    expect(getControl('Next: Wake-up, Tomorrow · 7:00 AM')).toBeOnTheScreen();
+  });
+
+  test('is marked silent without the permission', async () => {
+    await renderWithMoments('2027-01-10 15:00', 'denied');
+
+    expect(getControl('Next: Before bath, 6:30 PM · Silent')).toBeOnTheScreen();
+  });
+
+  test('is a link to Routine moments when none is on', async () => {
+    await renderAppWithFamily();
+
+    await pressControl('Choose when to be reminded');
+
+    expect(getHeading('Routine moments')).toBeOnTheScreen();
+  });
+});
+
+describe('no-poop card', () => {
+  async function renderWithoutPoop() {
+    const phone = await createFamilyPhone();
+    for (const day of ['07', '08', '09']) await phone.logEventsAt(`2027-01-${day} 10:00`, ['pee']);
+    await renderApp(phone);
+    expect(getHeading(cards.noPoop.title)).toBeOnTheScreen();
+    return phone;
+  }
+
+  test('links to the pediatrician guide', async () => {
+    await renderWithoutPoop();
+
+    await pressControl('When to call');
+
+    expect(getHeading('When to call the pediatrician')).toBeOnTheScreen();
+  });
+
+  test('closes when a poop in a diaper is logged', async () => {
+    await renderWithoutPoop();
+
+    await pressControl('More');
+    await pressControl('Poop in diaper');
+
+    expect(screen.queryByText(cards.noPoop.title)).toBeNull();
+  });
+
+  test('closes when a missed poop is added from it', async () => {
+    await renderWithoutPoop();
+
+    await pressControl('Add a missed poop');
+    await pressControl('Yesterday');
+    await pressControl('Save');
+
+    expect(getHeading('Mia’s day')).toBeOnTheScreen();
+    expect(screen.queryByText(cards.noPoop.title)).toBeNull();
+  });
+
+  test('is dismissed for one date only', async () => {
+    const phone = await renderWithoutPoop();
+
+    await pressControl('Dismiss');
+    expect(screen.queryByText(cards.noPoop.title)).toBeNull();
+    await runAndFlush(() => phone.clock.setWallClock('2027-01-11 00:00'));
+
+    expect(getHeading(cards.noPoop.title)).toBeOnTheScreen();
+  });
+});
+
+describe('regression card', () => {
+  /** Accidents of 1, 1, 1 and 4 after Day 7, with one `successType` on each earlier date. */
+  async function renderWithRegression(successType = 'poop') {
+    const phone = await createFamilyPhone();
+    await phone.completeDays(7);
+    for (const day of ['07', '08', '09']) {
+      await phone.logEventsAt(`2027-01-${day} 10:00`, ['accident_pee', successType]);
+    }
+    await phone.logEventsAt('2027-01-10 10:00', Array(4).fill('accident_pee'));
+    await renderApp(phone);
+    return phone;
+  }
+
+  test('links to the Regression script', async () => {
+    await renderWithRegression();
+    expect(getHeading(cards.regression.title)).toBeOnTheScreen();
+
+    await pressControl('Script: Regression');
+
+    expect(getHeading('Regression')).toBeOnTheScreen();
+  });
+
+  test('stays dismissed after a restart on the next date', async () => {
+    const phone = await renderWithRegression();
+
+    await pressControl('Dismiss');
+    phone.clock.setWallClockSilently('2027-01-11 08:00');
+    await relaunchApp(phone);
+
+    expect(screen.queryByText(cards.regression.title)).toBeNull();
+  });
+
+  test('appears only after the no-poop card is dismissed', async () => {
+    await renderWithRegression('pee');
+    expect(screen.queryByText(cards.regression.title)).toBeNull();
+
+    await pressControl('Dismiss');
+
+    expect(getHeading(cards.regression.title)).toBeOnTheScreen();
+  });
+});
+
+describe('break', () => {
+  async function renderOnBreak() {
+    const phone = await createFamilyPhone();
+    await phone.completeDays(2);
+    await phone.enableMoments('bath');
+    await renderApp(phone);
+    await pressControl('Take a break');
+    await pressControl('Start the break');
+    return phone;
+  }
+
+  test('replaces the day card and cancels the reminders', async () => {
+    const phone = await renderOnBreak();
+
+    expect(getHeading(cards.paused.title)).toBeOnTheScreen();
+    expect(queryControl('Mark day done')).toBeNull();
+    expect(await phone.reminders.listScheduled()).toEqual([]);
+  });
+
+  test('does not start when the confirmation is cancelled', async () => {
+    await renderAppWithFamily();
+
+    await pressControl('Take a break');
+    await pressControl('Cancel');
+
+    expect(getHeading('Day 1 of 14')).toBeOnTheScreen();
+  });
+
+  test('leaves logging available', async () => {
+    await renderOnBreak();
+
+    await pressControl('Pee');
+
+    expect(getGroup('1 Success')).toBeOnTheScreen();
+  });
+
+  test('Resume after a restart restores the day and the reminders', async () => {
+    const phone = await renderOnBreak();
+    await relaunchApp(phone);
+
+    await pressControl('Resume');
+
+    expect(getHeading('Day 3 of 14')).toBeOnTheScreen();
+    expect(phone.reminders.getFiringAt('18:30')).toHaveLength(1);
+  });
+});
