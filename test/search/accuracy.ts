@@ -1,4 +1,5 @@
 import { detectWarning, findMatchingContent, searchContent } from '../../src/data/search';
+import indirectQuestions from '../fixtures/search/indirectQuestions.json';
 import parentQuestions from '../fixtures/search/parentQuestions.json';
 import syntheticCases from '../fixtures/search/syntheticCases.json';
 
@@ -34,10 +35,10 @@ function measureAccuracy({ queries, links, flaggedMessages, otherMessages }) {
   };
 }
 
-function measureParentQuestions() {
-  const cases = parentQuestions.map((question) => ({
-    ...question,
+function measureQuestions(questions) {
+  const cases = questions.map((question) => ({
     language: 'en',
+    ...question,
     text: question.message,
     labels: [question.expected_category, ...question.acceptable_categories],
   }));
@@ -73,6 +74,7 @@ function measureSyntheticCases() {
 }
 
 export const DATA_SETS = [
-  { name: 'parentQuestions', measure: measureParentQuestions },
+  { name: 'parentQuestions', measure: () => measureQuestions(parentQuestions) },
+  { name: 'indirectQuestions', measure: () => measureQuestions(indirectQuestions) },
   { name: 'syntheticCases', measure: measureSyntheticCases },
 ];

@@ -10,6 +10,20 @@ describe('findMatchingContent', () => {
     expect(findMatchingContent(language, message)).toEqual({ kind: 'script', id: expectedId });
   });
 
+  test('returns the script for a symptom that has no keyword of its own', () => {
+    expect(findMatchingContent('en', 'He goes about once a week').id).toBe('fear_of_pooping');
+  });
+
+  test('matches a long message that names neither the child nor the toilet', () => {
+    const message = 'Sleeping bags are packed for a long weekend camping in a tent';
+
+    expect(findMatchingContent('en', message).id).toBe('outings');
+  });
+
+  test('does not correct a short word to a keyword', () => {
+    expect(findMatchingContent('en', 'Should I cave?')).toBeNull();
+  });
+
   test('prefers a script to a guide that matches equally well', () => {
     expect(findMatchingContent('en', 'He has accidents at daycare').id).toBe('accidents');
   });

@@ -64,6 +64,35 @@ describe('detectWarning', () => {
     expect(detectWarning('en', message)).toBe(expectedWarning);
   });
 
+  test.each([
+    ['an unnamed poop', 'The last one was enormous'],
+    ['a simile', 'What he passes is like gravel'],
+    ['an interval', 'He goes about once a week'],
+    ['a family word for a body part', 'His bits look shiny'],
+    ['an unusual texture', 'Her poo is like tar'],
+    ['persistent poop avoidance', 'She has been scared to poop for months'],
+    ['poop accidents at age four', 'My 4 year old poos in his pants'],
+    ['wetting after years dry', 'Trained two years, but she wets her pants'],
+    ['urine leakage', 'A little urine escapes throughout the day'],
+    ['increased drinking', 'Her intake has doubled'],
+    ['persistent soiling in Spanish', 'Lleva semanas haciéndose caca encima'],
+    ['an interval in French', 'Il fait caca tous les six jours'],
+    ['threadworms in Dutch', 'Ik zag witte draadjes'],
+  ])('returns visit for %s', (_kind, message) => {
+    expect(detectWarning('en', message)).toBe('visit');
+  });
+
+  test.each([
+    ['a past illness', 'She had a fever last month'],
+    ['a cleared infection', 'He wet during a urine infection, but it has cleared'],
+    ['a deep sleeper', "He sleeps so deeply, he won't wake and the bed is soaked"],
+    ['a cleaning product that was not ingested', 'After eating we use hand sanitizer'],
+    ['a food reward', 'He gets a jelly bean for every pee'],
+    ['an interval without accidents', 'He went five days without an accident'],
+  ])('returns null for %s', (_kind, message) => {
+    expect(detectWarning('en', message)).toBeNull();
+  });
+
   test('does not read the French "pain" as English', () => {
     expect(detectWarning('fr', 'Il veut du pain avant d’uriner')).toBeNull();
   });
