@@ -5,6 +5,7 @@ import { systemClock } from '@/services/clock';
 import { createCoachClient } from '@/services/coachClient';
 import { systemConnectivity } from '@/services/connectivity';
 import {
+  announceText,
   applyAppearance,
   getAccessibleTimeout,
   getDeviceSettings,
@@ -34,6 +35,7 @@ export function createPhoneServices(): Services {
     getDeviceSettings,
     subscribeToForeground,
     getAccessibleTimeout,
+    announceText,
     applyAppearance,
     openNotificationSettings,
     openExactAlarmSettings: needsExactAlarmSetting() ? openExactAlarmSettings : null,

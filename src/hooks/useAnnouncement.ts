@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/context/ServicesProvider';
 
 /** Has the screen reader speak `text` when it appears or changes. */
 export function useAnnouncement(text: string | undefined): void {
+  const { announceText } = useServices();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text) announceText(text);
+  }, [announceText, text]);
 }

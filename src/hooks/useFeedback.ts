@@ -1,6 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices, useStores } from '@/context/ServicesProvider';
@@ -23,7 +22,7 @@ export function useSnackbarMessage(): SnackbarMessage | null {
 /** Announces each snackbar and hides it after its timeout, whichever screen shows it. */
 export function useSnackbarLifecycle(): void {
   const { t } = useLocalizer();
-  const { getAccessibleTimeout } = useServices();
+  const { announceText, getAccessibleTimeout } = useServices();
   const { state, hideSnackbar } = useStores().feedback;
   const message = useSnackbarMessage();
 
@@ -34,14 +33,14 @@ export function useSnackbarLifecycle(): void {
       .getState()
       .celebratedBadgeIds.flatMap((id) => [t('rewards.newBadge'), t(`badges.${id}.name`)]);
     const actionLabels = message.actions?.map((action) => action.label) ?? [];
-    AccessibilityInfo.announceForAccessibility(
+    announceText(
       [message.title, message.body, ...badgeTexts, ...actionLabels].filter(Boolean).join('\n'),
     );
     const timer = getAccessibleTimeout(UNDO_TIMEOUT_MS).then((timeoutMs) =>
       setTimeout(hideSnackbar, timeoutMs),
     );
     return () => void timer.then(clearTimeout);
-  }, [message, getAccessibleTimeout, hideSnackbar, state, t]);
+  }, [message, announceText, getAccessibleTimeout, hideSnackbar, state, t]);
 }
 
 /** Starts each celebration with a haptic and ends it by itself. */

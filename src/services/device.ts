@@ -9,6 +9,8 @@ import {
 import type { Appearance, DeviceSettings } from '@/types';
 
 const SCREEN_READER_TIMEOUT_MS = 30_000;
+/** Longer than a modal's fade, whose end makes VoiceOver stop speaking. */
+const ANNOUNCEMENT_DELAY_MS = 600;
 
 export function getDeviceSettings(): DeviceSettings {
   const locales = getLocales();
@@ -31,6 +33,13 @@ export async function getAccessibleTimeout(timeoutMs: number): Promise<number> {
   const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
   return AccessibilityInfo.getRecommendedTimeoutMillis(
     hasScreenReader ? SCREEN_READER_TIMEOUT_MS : timeoutMs,
+  );
+}
+
+export function announceText(text: string): void {
+  setTimeout(
+    () => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+    ANNOUNCEMENT_DELAY_MS,
   );
 }
 

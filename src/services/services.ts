@@ -32,6 +32,8 @@ export interface Services {
   subscribeToForeground: (listener: () => void) => () => void;
   /** Returns `timeoutMs`, lengthened for a parent who uses assistive technology. */
   getAccessibleTimeout: (timeoutMs: number) => Promise<number>;
+  /** Has the screen reader speak `text` after what it is already saying. */
+  announceText: (text: string) => void;
   /** Applies `appearance` to native controls, such as the keyboard and the pickers. */
   applyAppearance: (appearance: Appearance) => void;
   openNotificationSettings: () => Promise<void>;

@@ -411,7 +411,7 @@ describe('restart', () => {
     expect(getControl('Retry')).toBeOnTheScreen();
   });
 
-  test.failing('does not announce the emergency card of an answered message again', async () => {
+  test('does not announce the emergency card of an answered message again', async () => {
     const phone = await openCoach();
     await sendMessage('She is having a seizure');
     await resolveRequest();

@@ -12,6 +12,7 @@ import {
   renderApp,
   renderAppWithFamily,
   runAndFlush,
+  TAB_ROLE,
 } from '../support/renderApp';
 import {
   EMPTY_LOG_MESSAGE,
@@ -69,7 +70,7 @@ describe('delete', () => {
     await pressControl('Delete');
 
     expect(screen.getByText(EMPTY_LOG_MESSAGE)).toBeOnTheScreen();
-    await pressControl('Today', 'tab');
+    await pressControl('Today', TAB_ROLE);
     expect(getControl('Rewards, 0 stars')).toBeOnTheScreen();
   });
 
@@ -172,7 +173,7 @@ describe('errors', () => {
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('After lunch');
   });
 
-  test.failing('a second blocked save announces the error again', async () => {
+  test('a second blocked save announces the error again', async () => {
     await saveFutureEvent();
 
     await pressControl('Save');

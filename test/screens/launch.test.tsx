@@ -18,6 +18,7 @@ import {
   renderApp,
   renderAppWithFamily,
   runAndFlush,
+  TAB_ROLE,
 } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 
@@ -26,11 +27,11 @@ jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 describe('last tab', () => {
   test('is restored after a restart', async () => {
     const phone = await renderAppWithFamily();
-    await pressControl('Scripts', 'tab');
+    await pressControl('Scripts', TAB_ROLE);
 
     await relaunchApp(phone);
 
-    expect(getControl('Scripts', 'tab')).toBeSelected();
+    expect(getControl('Scripts', TAB_ROLE)).toBeSelected();
   });
 
   test('is Today when the stored flag names no tab', async () => {
@@ -38,7 +39,7 @@ describe('last tab', () => {
 
     await renderAppWithFamily();
 
-    expect(getControl('Today', 'tab')).toBeSelected();
+    expect(getControl('Today', TAB_ROLE)).toBeSelected();
   });
 
   test('is Today, with the family’s data, when the flags cannot be read', async () => {
@@ -198,7 +199,7 @@ describe('a notification tap', () => {
     const phone = await openScreens(['/coach']);
     await runAndFlush(phone.reminders.emitTap);
     await pressControl('All days');
-    await pressControl('Log', 'tab');
+    await pressControl('Log', TAB_ROLE);
 
     await runAndFlush(phone.reminders.emitTap);
 
@@ -215,7 +216,7 @@ describe('a notification tap', () => {
 
   test('that launches the app opens Today instead of the last tab', async () => {
     const phone = await renderAppWithFamily();
-    await pressControl('Coach', 'tab');
+    await pressControl('Coach', TAB_ROLE);
     screen.unmount();
 
     phone.reminders.emitTap();

@@ -11,6 +11,7 @@ import {
   renderAppWithFamily,
   runAndFlush,
   setSwitch,
+  TAB_ROLE,
 } from '../support/renderApp';
 import {
   getPrintedHtml,
@@ -78,7 +79,7 @@ describe('timeline', () => {
     await pressControl('Pee');
 
     await runAndFlush(() => phone.clock.setTimeZone('Europe/Madrid'));
-    await pressControl('Log', 'tab');
+    await pressControl('Log', TAB_ROLE);
 
     expect(getHeading('Yesterday')).toBeOnTheScreen();
     expect(listEventLabels()).toEqual(['Pee, 7:30 PM, Home']);
@@ -87,9 +88,9 @@ describe('timeline', () => {
   test('shows an event that was logged since its last visit', async () => {
     await renderAppWithFamily('/log');
 
-    await pressControl('Today', 'tab');
+    await pressControl('Today', TAB_ROLE);
     await pressControl('Poop');
-    await pressControl('Log', 'tab');
+    await pressControl('Log', TAB_ROLE);
 
     expect(listEventLabels()).toEqual(['Poop, 3:00 PM, Home']);
   });
@@ -99,7 +100,7 @@ describe('timeline', () => {
     await pressControl('Pee');
     const endFailure = failStatements(phone, EVENT_READ_PATTERN);
 
-    await pressControl('Log', 'tab');
+    await pressControl('Log', TAB_ROLE);
     expect(getHeading('Couldn’t load your log')).toBeOnTheScreen();
     endFailure();
     await pressControl('Try again');

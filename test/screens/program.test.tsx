@@ -12,6 +12,7 @@ import {
   renderApp,
   renderAppWithFamily,
   runAndFlush,
+  TAB_ROLE,
 } from '../support/renderApp';
 import {
   expectContentLines,
@@ -170,7 +171,7 @@ describe('Program', () => {
     await renderAppWithFamily();
     await pressControl('All days');
 
-    await pressControl('Today', 'tab');
+    await pressControl('Today', TAB_ROLE);
     await advanceTimers(100);
 
     expect(getHeading('Mia’s day')).toBeOnTheScreen();

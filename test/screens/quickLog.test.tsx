@@ -10,6 +10,7 @@ import {
   queryControl,
   relaunchApp,
   renderAppWithFamily,
+  TAB_ROLE,
 } from '../support/renderApp';
 import {
   EMPTY_LOG_MESSAGE,
@@ -29,7 +30,7 @@ test('each button of the bar logs its own type, at home', async () => {
     phone.clock.setWallClockSilently(`2027-01-10 15:0${index}`);
     await pressControl(name);
   }
-  await pressControl('Log', 'tab');
+  await pressControl('Log', TAB_ROLE);
 
   expect(listEventLabels()).toEqual([
     'Sat (no result), 3:03 PM, Home',
@@ -109,7 +110,7 @@ test('the snackbar is announced once, with its actions', async () => {
 test('Undo stays available on another tab and updates it', async () => {
   await renderAppWithFamily();
   await pressControl('Pee');
-  await pressControl('Log', 'tab');
+  await pressControl('Log', TAB_ROLE);
 
   await pressControl('Undo');
 

@@ -22,6 +22,7 @@ import {
   renderApp,
   renderAppWithFamily,
   runAndFlush,
+  TAB_ROLE,
 } from '../support/renderApp';
 import { getEnglishCard, SAVE_ERROR_TITLE } from '../support/screenText';
 
@@ -251,7 +252,7 @@ describe('Delete all data', () => {
   test('leaves nothing of the old family after a new setup', async () => {
     await renderAppWithFamily('/coach');
     await enterText('Message to the coach', 'An unsent draft');
-    await pressControl('Today', 'tab');
+    await pressControl('Today', TAB_ROLE);
     await pressControl('Pee');
 
     await deleteAllData();
@@ -260,7 +261,7 @@ describe('Delete all data', () => {
     expect(getHeading('Your child’s day')).toBeOnTheScreen();
     expect(getControl('Rewards, 0 stars')).toBeOnTheScreen();
     expect(queryControl('Undo')).toBeNull();
-    await pressControl('Coach', 'tab');
+    await pressControl('Coach', TAB_ROLE);
     expect(screen.getByLabelText('Message to the coach')).toHaveDisplayValue('');
   });
 

@@ -153,7 +153,7 @@ if (Platform.OS === 'ios') {
       expect(nativeTimePicker.open).toHaveBeenCalledTimes(1);
     });
 
-    test.failing('the field can be pressed again after the dialog fails to open', async () => {
+    test('the field can be pressed again after the dialog fails to open', async () => {
       await openPicker('time');
       await runAndFlush(() => androidDialog.reject(new Error('E_NO_ACTIVITY')));
 

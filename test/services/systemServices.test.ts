@@ -6,6 +6,7 @@ import { AccessibilityInfo, Appearance, AppState, Linking, PixelRatio, Share } f
 import { systemClock } from '@/services/clock';
 import { systemConnectivity } from '@/services/connectivity';
 import {
+  announceText,
   applyAppearance,
   getAccessibleTimeout,
   getDeviceSettings,
@@ -239,5 +240,20 @@ describe('systemSettings', () => {
     await openExactAlarmSettings();
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('announceText', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('queues the text behind what the screen reader is saying', () => {
+    announceText('Pee logged');
+    jest.runAllTimers();
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Pee logged',
+      { queue: true },
+    );
   });
 });

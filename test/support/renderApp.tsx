@@ -1,4 +1,5 @@
 import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { ServicesProvider } from '@/context/ServicesProvider';
 
@@ -7,6 +8,7 @@ import type { TestPhone } from './testPhone';
 
 type Name = string | RegExp;
 
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const ROUTES_DIRECTORY = './app';
 
 // With a cold Babel cache, compiling the routes inside the first test could exceed its timeout.

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+
+import { recordAnnouncement } from './announcements';
 
 import { getContent } from '@/data/content';
 import { getDayCard, getScript, type ScriptId } from '@/lib/content';
@@ -48,7 +49,7 @@ export function listHeadings() {
 }
 
 export function listAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
+  return recordAnnouncement.mock.calls.map(([text]) => text);
 }
 
 export function getSharedText({ services }: TestPhone) {

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 import { createStores } from '@/stores/createStores';
 import type { ChildProfile, DeviceSettings } from '@/types';
 
+import { recordAnnouncement } from './announcements';
 import { createEmitter } from './emitter';
 import { createFakeClock } from './fakeClock';
 import { createFakeReminders } from './fakeReminders';
@@ -47,6 +48,7 @@ export function createTestPhone({
     getDeviceSettings: () => ({ ...deviceSettings }),
     subscribeToForeground: foreground.subscribe,
     getAccessibleTimeout: async (timeoutMs: number) => timeoutMs,
+    announceText: recordAnnouncement,
     applyAppearance: jest.fn(),
     openNotificationSettings: jest.fn(async () => undefined),
     openExactAlarmSettings: null,

@@ -31,7 +31,7 @@ export function CoachUnavailable({ reason }: { reason: 'offline' | 'unconfigured
         message={message}
         action={action}
       />
-      <MessageHelp text={draft} />
+      <MessageHelp text={draft} isAnnounced />
     </>
   );
 }

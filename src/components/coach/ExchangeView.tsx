@@ -77,7 +77,7 @@ export const ExchangeView = memo(function ExchangeView({
           <Text selectable>{replyText}</Text>
         </CoachBubble>
       )}
-      <MessageHelp text={question.text} />
+      <MessageHelp text={question.text} isAnnounced={isNewExchange} />
     </Column>
   );
 });

@@ -24,8 +24,16 @@ function MatchLink({ match }: { match: SearchResult }): ReactElement {
   );
 }
 
+interface MessageHelpProps {
+  text: string;
+  isAnnounced: boolean;
+}
+
 /** The help that needs no reply. It is matched on the device, against `text` as typed. */
-export const MessageHelp = memo(function MessageHelp({ text }: { text: string }): ReactElement {
+export const MessageHelp = memo(function MessageHelp({
+  text,
+  isAnnounced,
+}: MessageHelpProps): ReactElement {
   const { language } = useLocalizer();
   const warning = detectWarning(language, text);
   // In an emergency, nothing competes with the card.
@@ -33,7 +41,7 @@ export const MessageHelp = memo(function MessageHelp({ text }: { text: string })
   return (
     <>
       {match && <MatchLink match={match} />}
-      {warning && <WarningCard warning={warning} />}
+      {warning && <WarningCard warning={warning} isAnnounced={isAnnounced} />}
     </>
   );
 });

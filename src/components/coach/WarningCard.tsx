@@ -14,13 +14,18 @@ export function isEmergency(warning: Warning | null): boolean {
   return warning === 'emergency' || warning === 'caregiver';
 }
 
-export function WarningCard({ warning }: { warning: Warning }): ReactElement {
+interface WarningCardProps {
+  warning: Warning;
+  isAnnounced: boolean;
+}
+
+export function WarningCard({ warning, isAnnounced }: WarningCardProps): ReactElement {
   const { t, content } = useLocalizer();
   const emergencyNumber = useEmergencyNumberText();
   const title = t(`coach.warnings.${warning}.title`);
   const tone = isEmergency(warning) ? 'danger' : 'star';
   const guideId = warning === 'caregiver' ? 'temper' : 'pediatrician';
-  useAnnouncement(title);
+  useAnnouncement(isAnnounced ? title : undefined);
 
   return (
     <Card tone={tone}>

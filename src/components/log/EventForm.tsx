@@ -47,8 +47,10 @@ export function EventForm({
   const [unchangedValues, setUnchangedValues] = useState(initialValues);
   const [values, setValues] = useState(initialValues);
   const [timeError, setTimeError] = useState<EventTimeError>();
+  const [saveCount, setSaveCount] = useState(0);
   const { discardDialog, closeForm } = useDiscardGuard(!shallow(values, unchangedValues));
-  const scrollProps = useKeyboardScroll();
+  // While the time has an error, the error stays in view instead of the note.
+  const scrollProps = useKeyboardScroll({ isEnabled: !timeError });
   const timeFieldOffset = useRef(0);
 
   function changeValues(changes: Partial<EventInput>): void {
@@ -66,6 +68,7 @@ export function EventForm({
     Keyboard.dismiss();
     const result = await onSave(values);
     setTimeError(result.timeError);
+    setSaveCount(saveCount + 1);
     if (result.timeError) scrollProps.ref.current?.scrollTo({ y: timeFieldOffset.current });
     if (!result.ok) return;
     const details = [
@@ -83,8 +86,7 @@ export function EventForm({
   );
   return (
     <Screen
-      // While the time has an error, the error stays in view instead of the note.
-      scrollProps={timeError ? { ref: scrollProps.ref } : scrollProps}
+      scrollProps={scrollProps}
       header={<NavigationHeader isForm title={title} action={deleteButton} />}
       footer={
         <Row wraps>
@@ -113,6 +115,8 @@ export function EventForm({
         }}
       >
         <EventTimeField
+          // Remounting announces an error again when a second save has the same one.
+          key={saveCount}
           value={values}
           error={timeError}
           onChange={(changes) => {

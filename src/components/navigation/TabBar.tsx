@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { getSurfaceStyle, Icon, PressableScale, Text, type IconName } from '@/components/shared/ui';
@@ -9,6 +9,9 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { parseTabName, type TabName } from '@/lib/tabs';
 import { BAR_MARGIN } from '@/theme';
 import { MAX_BAR_FONT_SCALE } from '@/typography';
+
+// `tab` maps to no iOS trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<TabName, IconName> = {
   today: 'weather-sunny',
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <PressableScale
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => {

@@ -24,6 +24,7 @@ function AndroidPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProp
       value: toPickerDate(mode, value, timeZone),
       onValueChange: (_, date) => onConfirm(fromPickerDate(mode, date, timeZone)),
       onDismiss,
+      onError: onDismiss,
     }),
   );
   // Opening it again on a later render would reset the parent's selection.

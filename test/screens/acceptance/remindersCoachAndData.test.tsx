@@ -14,6 +14,7 @@ import {
   renderApp,
   renderAppWithFamily,
   setSwitch,
+  TAB_ROLE,
 } from '../../support/renderApp';
 import { expectContentLines, getEnglishScript, getSharedText } from '../../support/screenText';
 
@@ -50,10 +51,10 @@ test('acceptance check 9: the offline coach leads to Scripts with their full con
   phone.setOnline(false);
   await renderApp(phone);
 
-  await pressControl('Coach', 'tab');
+  await pressControl('Coach', TAB_ROLE);
   expect(screen.getByText('The coach needs a connection. Scripts work offline.')).toBeOnTheScreen();
   await pressControl('Open Scripts');
-  expect(getControl('Scripts', 'tab')).toBeSelected();
+  expect(getControl('Scripts', TAB_ROLE)).toBeSelected();
   await pressControl('Refusing to sit');
 
   const script = getEnglishScript('refusing_to_sit');
@@ -70,7 +71,7 @@ test('acceptance check 10: a Spanish phone gets a Spanish reply and sends no chi
     services: { coachClient },
   });
 
-  await pressControl(spanishText.tabs.coach, 'tab');
+  await pressControl(spanishText.tabs.coach, TAB_ROLE);
   await enterText(spanishText.coach.inputLabel, '¿Qué hago si José no quiere sentarse?');
   await pressControl(spanishText.coach.send);
   await advanceTimers(FAKE_COACH_MODES.reply.delayMs);

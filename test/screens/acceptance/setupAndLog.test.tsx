@@ -10,6 +10,7 @@ import {
   renderApp,
   renderAppWithFamily,
   runAndFlush,
+  TAB_ROLE,
 } from '../../support/renderApp';
 import { EMPTY_LOG_MESSAGE, getEnglishCard, listEventLabels } from '../../support/screenText';
 import { createTestPhone } from '../../support/testPhone';
@@ -23,7 +24,7 @@ test('acceptance check 1: setup leads to Day 1 and an empty log', async () => {
   await pressControl('Finish setup');
 
   expect(getHeading('Day 1 of 14')).toBeOnTheScreen();
-  await pressControl('Log', 'tab');
+  await pressControl('Log', TAB_ROLE);
   expect(screen.getByText(EMPTY_LOG_MESSAGE)).toBeOnTheScreen();
 });
 
@@ -34,7 +35,7 @@ test('acceptance check 2: one tap logs a pee at the current time and gives a sta
 
   expect(screen.getByText('Pee logged')).toBeOnTheScreen();
   expect(getControl('Rewards, 1 star')).toBeOnTheScreen();
-  await pressControl('Log', 'tab');
+  await pressControl('Log', TAB_ROLE);
   expect(listEventLabels()).toEqual(['Pee, 3:07 PM, Home']);
 });
 
@@ -46,7 +47,7 @@ test('acceptance check 3: Undo within 5 seconds leaves no event and no star', as
   await pressControl('Undo');
 
   expect(getControl('Rewards, 0 stars')).toBeOnTheScreen();
-  await pressControl('Log', 'tab');
+  await pressControl('Log', TAB_ROLE);
   expect(screen.getByText(EMPTY_LOG_MESSAGE)).toBeOnTheScreen();
 });
 
@@ -54,11 +55,11 @@ test('acceptance check 4: a pee edited to an accident changes the tallies and lo
   await renderAppWithFamily();
   await pressControl('Pee');
 
-  await pressControl('Log', 'tab');
+  await pressControl('Log', TAB_ROLE);
   await pressControl('Pee, 3:00 PM, Home');
   await pressControl('Pee accident', 'radio');
   await pressControl('Save');
-  await pressControl('Today', 'tab');
+  await pressControl('Today', TAB_ROLE);
 
   expect(getGroup('0 Successes')).toBeOnTheScreen();
   expect(getGroup('1 Accident')).toBeOnTheScreen();

@@ -1,0 +1,3 @@
+export const recordAnnouncement = jest.fn();
+
+beforeEach(() => recordAnnouncement.mockClear());
