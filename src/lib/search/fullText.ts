@@ -1,3 +1,5 @@
+import MiniSearch from 'minisearch';
+
 import type { SearchDocument } from './documents';
 import { isOneEditApart } from './spelling';
 
@@ -16,70 +18,55 @@ export interface FullTextIndex {
   searchWords: (words: string[], options: { allowsPrefix: boolean }) => FullTextMatch[];
 }
 
-const FIELD_WEIGHTS = [
-  ['titleWords', 6],
-  ['summaryWords', 2],
-  ['bodyWords', 1],
-] as const;
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-/** Sums the weights of the fields of `document` that contain any of `words`. */
-function scoreFields(document: SearchDocument, words: string[]): number {
-  return sumValues(
-    FIELD_WEIGHTS.map(([field, weight]) =>
-      words.some((word) => document[field].includes(word)) ? weight : 0,
-    ),
-  );
-}
-
-/** Scans `documents` for each query: they are too few to repay building an inverted index. */
 export function createFullTextIndex(
   documents: SearchDocument[],
   stopWords: Set<string>,
 ): FullTextIndex {
-  const wordSet = new Set(
-    FIELD_WEIGHTS.flatMap(([field]) => documents.flatMap((document) => document[field])),
+  const indexedWords = new Set<string>();
+
+  /** Indexes a word once for each field, so that repetition in a long text adds no score. */
+  function buildField(words: string[]): string {
+    const distinctWords = [...new Set(words)].filter((word) => !stopWords.has(word));
+    for (const word of distinctWords) indexedWords.add(word);
+    return distinctWords.join(' ');
+  }
+
+  const miniSearch = new MiniSearch({
+    fields: ['title', 'summary', 'body'],
+    tokenize: (text) => text.split(' '),
+    searchOptions: { boost: { title: 6, summary: 2 } },
+  });
+  miniSearch.addAll(
+    documents.map(({ titleWords, summaryWords, bodyWords }, id) => ({
+      id,
+      title: buildField(titleWords),
+      summary: buildField(summaryWords),
+      body: buildField(bodyWords),
+    })),
   );
-  for (const word of stopWords) wordSet.delete(word);
-  const allWords = [...wordSet];
-
-  function findCompletions(prefix: string): string[] {
-    return allWords.filter((word) => word.startsWith(prefix));
-  }
-
-  /** Returns each document's field score for `word`, times its inverse document frequency. */
-  function scoreWord(word: string, isPrefix: boolean): number[] {
-    const forms = isPrefix ? findCompletions(word) : [word];
-    const scores = documents.map((document) => scoreFields(document, forms));
-    const matchCount = scores.filter((score) => score > 0).length;
-    return scores.map((score) => score * Math.log((documents.length + 1) / (matchCount + 0.5)));
-  }
 
   function searchWords(
     words: string[],
     { allowsPrefix }: { allowsPrefix: boolean },
   ): FullTextMatch[] {
-    const scoresByWord = [...new Set(words)].map((word) =>
-      scoreWord(word, allowsPrefix && word === words.at(-1)),
-    );
-    const scoresByDocument = documents.map((_document, index) =>
-      scoresByWord.map((scores) => scores[index] ?? 0).filter((score) => score > 0),
-    );
-    const bestScore = Math.max(...scoresByDocument.map(sumValues));
-    return scoresByDocument.map((scores) => ({
-      relativeScore: sumValues(scores) / (bestScore || 1),
-      coverage: scores.length / (scoresByWord.length || 1),
-    }));
+    const matches = miniSearch.search(words.join(' '), {
+      prefix: (_word, index) => allowsPrefix && index === words.length - 1,
+    });
+    return documents.map((_document, id) => {
+      const { score = 0, queryTerms = [] } = matches.find((match) => match.id === id) ?? {};
+      return {
+        relativeScore: score / (matches[0]?.score ?? 1),
+        coverage: queryTerms.length / Math.max(1, new Set(words).size),
+      };
+    });
   }
 
   return {
-    hasWord: (word) => wordSet.has(word),
-    hasPrefix: (prefix) => findCompletions(prefix).length > 0,
+    hasWord: (word) => indexedWords.has(word),
+    hasPrefix: (prefix) => miniSearch.search(prefix, { prefix: true }).length > 0,
+    // MiniSearch's fuzzy search counts a transposition, the most common typo, as two edits.
     findCorrection: (word) =>
-      allWords.find((indexed) => indexed[0] === word[0] && isOneEditApart(word, indexed)),
+      [...indexedWords].find((indexed) => indexed[0] === word[0] && isOneEditApart(word, indexed)),
     searchWords,
   };
 }
