@@ -15,6 +15,7 @@ const PAGE_STYLE = {
   padding: 45,
   border: 0,
   background: 'white',
+  boxShadow: '0 6px 30px rgba(0, 0, 0, 0.2)',
   colorScheme: 'light',
   zoom: 0.35,
 };

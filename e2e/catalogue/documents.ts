@@ -19,6 +19,7 @@ export const DOCUMENT_STATES: StateCatalogue = {
     await openBrief(app);
     await app.fillField(t('brief.noteLabel'), t('privacy.topics.coach.body').repeat(2));
     await app.waitForText(t('common.tooLong', { maxLength: MAX_CAREGIVER_NOTE_LENGTH }));
+    await app.page.getByRole('alert').scrollIntoViewIfNeeded();
   },
   'brief-language-sheet': async (app, t) => {
     await app.launchWithFamily('new');

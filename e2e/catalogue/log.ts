@@ -59,6 +59,7 @@ export const LOG_STATES: StateCatalogue = {
     await openEventForm(app);
     await app.fillField(t('eventForm.noteLabel'), t('privacy.topics.coach.body'));
     await app.waitForText(t('common.tooLong', { maxLength: MAX_NOTE_LENGTH }));
+    await app.page.getByRole('alert').scrollIntoViewIfNeeded();
   },
   'event-add-another': async (app, t) => {
     await app.launchWithFamily('midProgram');

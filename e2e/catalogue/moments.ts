@@ -1,5 +1,7 @@
 import type { Locator } from '@playwright/test';
 
+import { MAX_CUSTOM_MOMENT_COUNT } from '@/lib/moments';
+
 import type { AppDriver } from '../support/AppDriver';
 import { openSettingsRow } from '../support/flows';
 import type { StateCatalogue } from './types';
@@ -44,6 +46,16 @@ export const MOMENT_STATES: StateCatalogue = {
   'moments-custom': async (app) => {
     await addCustomMoment(app);
     await getEditButton(app).scrollIntoViewIfNeeded();
+  },
+  'moments-limit-reached': async (app, t) => {
+    await addCustomMoment(app);
+    for (let count = 1; count < MAX_CUSTOM_MOMENT_COUNT; count++) {
+      await app.pressButton(t('moments.add'));
+      await app.pressButton(t('moments.suggestions.afterDinner'));
+      await app.pressButton(t('common.save'));
+    }
+    const notice = t('moments.limitReached', { maxCount: MAX_CUSTOM_MOMENT_COUNT });
+    await app.page.getByText(notice).scrollIntoViewIfNeeded();
   },
   'moment-add': async (app) => {
     await openMomentForm(app);
