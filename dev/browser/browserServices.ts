@@ -27,6 +27,8 @@ export function createBrowserServices(services: Services): Services {
     getDeviceSettings: getBrowserSettings,
     // react-native-web always reports a screen reader.
     getAccessibleTimeout: async (timeoutMs) => timeoutMs,
+    // A browser's screen reader follows the status and alert roles instead.
+    announceText: () => undefined,
     applyAppearance(appearance) {
       document.documentElement.style.colorScheme =
         appearance === 'system' ? 'light dark' : appearance;
