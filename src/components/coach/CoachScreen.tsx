@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/shared/ui';
 import { useServices } from '@/context/ServicesProvider';
+import { useCoachStore } from '@/hooks/useCoachStore';
 import { useDevice, useHasLargeText, useIsNarrowScreen } from '@/hooks/useDevice';
 import { useRecords } from '@/hooks/useRecords';
+import { isBlank } from '@/lib/text';
 
 import { CoachHeader } from './CoachHeader';
 import { CoachIntroduction } from './CoachIntroduction';
@@ -15,17 +17,25 @@ export function CoachScreen(): ReactElement {
   const hasClient = useServices().coachClient !== null;
   const isOnline = useDevice((state) => state.isOnline);
   const hasMessages = useRecords(({ coachMessages }) => coachMessages.length > 0);
+  const hasDraft = useCoachStore((state) => !isBlank(state.draft));
   const hasLargeText = useHasLargeText();
   const isNarrowScreen = useIsNarrowScreen();
-  const canSend = hasClient && isOnline;
-  const unavailableReason = hasClient ? 'offline' : 'unconfigured';
-  const composer = <Composer canSend={canSend} />;
 
-  if (!hasMessages) {
+  const canSend = hasClient && isOnline;
+  const showsConversation = hasMessages || (hasDraft && !canSend);
+  const composer = <Composer canSend={canSend} />;
+  const unavailableNotice = !canSend && (
+    <CoachUnavailable
+      reason={hasClient ? 'offline' : 'unconfigured'}
+      isInConversation={showsConversation}
+    />
+  );
+
+  if (!showsConversation) {
     return (
       <Screen footer={composer}>
         <CoachHeader />
-        {canSend ? <CoachIntroduction /> : <CoachUnavailable reason={unavailableReason} />}
+        {unavailableNotice || <CoachIntroduction />}
       </Screen>
     );
   }
@@ -35,7 +45,7 @@ export function CoachScreen(): ReactElement {
     <Screen hasOwnScrolling header={isHeaderFixed && <CoachHeader />} footer={composer}>
       <Conversation
         header={!isHeaderFixed && <CoachHeader />}
-        footer={!canSend && <CoachUnavailable reason={unavailableReason} />}
+        footer={unavailableNotice}
         canRetry={canSend}
       />
     </Screen>

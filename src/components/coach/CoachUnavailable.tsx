@@ -4,20 +4,25 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { Banner, Button, EmptyState } from '@/components/shared/ui';
 import { useCoachStore } from '@/hooks/useCoachStore';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useRecords } from '@/hooks/useRecords';
-import { isBlank } from '@/lib/text';
 
 import { MessageHelp } from './MessageHelp';
 
+interface CoachUnavailableProps {
+  reason: 'offline' | 'unconfigured';
+  isInConversation: boolean;
+}
+
 /** Says why nothing can be sent, and matches the draft against the bundled help instead. */
-export function CoachUnavailable({ reason }: { reason: 'offline' | 'unconfigured' }): ReactElement {
+export function CoachUnavailable({
+  reason,
+  isInConversation,
+}: CoachUnavailableProps): ReactElement {
   const { t } = useLocalizer();
-  const hasMessages = useRecords(({ coachMessages }) => coachMessages.length > 0);
   const draft = useDeferredValue(useCoachStore((state) => state.draft));
   const message = t(`coach.${reason}`);
   const action = { label: t('coach.openScripts'), onPress: () => router.navigate('/scripts') };
 
-  if (!hasMessages && isBlank(draft)) {
+  if (!isInConversation) {
     return (
       <EmptyState isNight message={message}>
         <Button {...action} />

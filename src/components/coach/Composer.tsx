@@ -45,7 +45,8 @@ export function Composer({ canSend }: { canSend: boolean }): ReactElement {
           multiline
           label={t('coach.inputLabel')}
           placeholder={t('coach.placeholder')}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          // The placeholder has one line.
+          maxFontSizeMultiplier={draft === '' ? 1 : MAX_BAR_FONT_SCALE}
           hasError={isTooLong}
           value={draft}
           onChangeText={setDraft}

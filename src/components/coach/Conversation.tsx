@@ -34,11 +34,13 @@ export function Conversation({ header, footer, canRetry }: ConversationProps): R
       contentContainerStyle={styles.content}
       ListHeaderComponent={<Column gap="sm">{footer}</Column>}
       ListFooterComponent={<Column>{header}</Column>}
+      ListFooterComponentStyle={styles.header}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xs },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getContentLink } from '@/components/shared/contentLinks';
-import { Chip } from '@/components/shared/ui';
+import { Chip, FontScaleLimit } from '@/components/shared/ui';
 import { detectWarning, findMatchingContent, type SearchResult } from '@/data/search';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
@@ -39,10 +39,10 @@ export const MessageHelp = memo(function MessageHelp({
   // In an emergency, nothing competes with the card.
   const match = isEmergency(warning) ? null : findMatchingContent(language, text);
   return (
-    <>
+    <FontScaleLimit>
       {match && <MatchLink match={match} />}
       {warning && <WarningCard warning={warning} isAnnounced={isAnnounced} />}
-    </>
+    </FontScaleLimit>
   );
 });
 

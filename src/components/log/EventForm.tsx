@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { DeleteButton } from '@/components/shared/DeleteButton';
@@ -26,6 +26,8 @@ import { EventTimeField } from './EventTimeField';
 import { EventTypeField } from './EventTypeField';
 
 const PLACES = ['home', 'out'] as const;
+/** The height left for the form on the smallest phone, with the largest text. */
+const MIN_VIEWPORT_HEIGHT = 300;
 
 interface EventFormProps {
   title: string;
@@ -51,10 +53,14 @@ export function EventForm({
   const { discardDialog, closeForm } = useDiscardGuard(!shallow(values, unchangedValues));
   // While the time has an error, the error stays in view instead of the note.
   const scrollProps = useKeyboardScroll({ isEnabled: !timeError });
-  const timeFieldOffset = useRef(0);
 
   function changeValues(changes: Partial<EventInput>): void {
     setValues((currentValues) => ({ ...currentValues, ...changes }));
+  }
+
+  function revealTimeError({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hiddenHeight = Math.max(0, layout.height - MIN_VIEWPORT_HEIGHT);
+    if (timeError) scrollProps.ref.current?.scrollTo({ y: layout.y + hiddenHeight });
   }
 
   function startNextEvent(): void {
@@ -69,7 +75,6 @@ export function EventForm({
     const result = await onSave(values);
     setTimeError(result.timeError);
     setSaveCount(saveCount + 1);
-    if (result.timeError) scrollProps.ref.current?.scrollTo({ y: timeFieldOffset.current });
     if (!result.ok) return;
     const details = [
       t(`eventTypes.${values.type}`),
@@ -109,14 +114,9 @@ export function EventForm({
       }
     >
       <EventTypeField value={values.type} onChange={(type) => changeValues({ type })} />
-      <View
-        onLayout={({ nativeEvent }) => {
-          timeFieldOffset.current = nativeEvent.layout.y;
-        }}
-      >
+      {/* Remounting reveals and announces an error again when a second save has the same one. */}
+      <View key={saveCount} onLayout={revealTimeError}>
         <EventTimeField
-          // Remounting announces an error again when a second save has the same one.
-          key={saveCount}
           value={values}
           error={timeError}
           onChange={(changes) => {

@@ -19,7 +19,7 @@ export function EventTypeField({ value, onChange }: EventTypeFieldProps): ReactE
         role="radiogroup"
         aria-label={t('eventForm.typeLabel')}
         columnCounts={[3, 2]}
-        minCellWidth={100}
+        minCellWidth={86}
       >
         {EVENT_TYPES.map((type) => (
           <ChoiceTile

@@ -5,7 +5,6 @@ import { Icon, PressableScale, Text, type TintedIcon } from '@/components/shared
 import { useTheme } from '@/context/ThemeProvider';
 import { useHasLargeText, useIsNarrowScreen } from '@/hooks/useDevice';
 import { MIN_TOUCH_SIZE, radii } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
 
 interface QuickLogButtonProps {
   icon: TintedIcon;
@@ -35,17 +34,11 @@ export function QuickLogButton({
       ]}
     >
       {!hasLargeText && <Icon name={icon.name} color={icon.tone} size={26} />}
-      <Text
-        isCentered
-        style={!isNarrowScreen && styles.label}
-        preset="smallBold"
-        color={icon.tone}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
+      <Text isCentered style={!isNarrowScreen && styles.label} preset="smallBold" color={icon.tone}>
         {label}
       </Text>
       {detail !== undefined && (
-        <Text preset="tiny" color={icon.tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text preset="tiny" color={icon.tone}>
           {detail}
         </Text>
       )}

@@ -70,8 +70,9 @@ ${formatSectionBody(section)}
 /** Returns a size in points that shrinks with the text, so that a brief fits on one page. */
 function selectFontSize(document: ShareableDocument): number {
   const characterCount = formatDocumentText(document).length;
+  if (characterCount < 1150) return 14;
   if (characterCount < 1500) return 12.5;
-  return characterCount < 2600 ? 10.5 : 8.5;
+  return characterCount < 2600 ? 10.5 : 8;
 }
 
 export function formatDocumentHtml(document: ShareableDocument): string {

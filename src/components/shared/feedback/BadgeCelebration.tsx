@@ -9,7 +9,6 @@ import { createThemedStyles, useTheme } from '@/context/ThemeProvider';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecords } from '@/hooks/useRecords';
 import { radii, spacing } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
 
 import { BadgeMedal } from '../BadgeMedal';
 import { Column } from '../ui/layout';
@@ -52,12 +51,10 @@ export function BadgeCelebration(): ReactElement | null {
       <Animated.View entering={ZoomIn.duration(220)} style={styles.card}>
         <BadgeMedal id={firstBadgeId} isEarned size={48} />
         <Column grows>
-          <Text preset="eyebrow" color="star" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text preset="eyebrow" color="star">
             {t('rewards.newBadge')}
           </Text>
-          <Text preset="bodyBold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {badgeIds.map((id) => t(`badges.${id}.name`)).join(' · ')}
-          </Text>
+          <Text preset="bodyBold">{badgeIds.map((id) => t(`badges.${id}.name`)).join(' · ')}</Text>
         </Column>
       </Animated.View>
     </>

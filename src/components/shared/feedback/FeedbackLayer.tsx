@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BAR_MARGIN, spacing } from '@/theme';
 
+import { FontScaleLimit } from '../ui/FontScaleLimit';
 import { BadgeCelebration } from './BadgeCelebration';
 import { Snackbar } from './Snackbar';
 
@@ -12,8 +13,10 @@ export function FeedbackLayer({ bottomInset }: { bottomInset: number }): ReactEl
   if (!useIsFocused()) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, { bottom: bottomInset }]}>
-      <BadgeCelebration />
-      <Snackbar />
+      <FontScaleLimit>
+        <BadgeCelebration />
+        <Snackbar />
+      </FontScaleLimit>
     </View>
   );
 }

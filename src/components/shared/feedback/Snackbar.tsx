@@ -6,7 +6,6 @@ import { useStores } from '@/context/ServicesProvider';
 import { createThemedStyles } from '@/context/ThemeProvider';
 import { useSnackbarMessage } from '@/hooks/useFeedback';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
 
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
@@ -20,11 +19,11 @@ export function Snackbar(): ReactElement | null {
   return (
     <Animated.View role="status" entering={FadeInDown.duration(140)} style={styles.snackbar}>
       <View style={styles.text}>
-        <Text preset="label" color="onSnackbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text preset="label" color="onSnackbar">
           {message.title}
         </Text>
         {message.body !== undefined && (
-          <Text preset="small" color="onSnackbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text preset="small" color="onSnackbar">
             {message.body}
           </Text>
         )}
@@ -39,7 +38,7 @@ export function Snackbar(): ReactElement | null {
             }}
             style={styles.action}
           >
-            <Text preset="label" color="snackbarAction" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text preset="label" color="snackbarAction">
               {label}
             </Text>
           </PressableScale>
@@ -62,7 +61,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   // With flexShrink as well, Yoga would ignore the flexBasis and the actions would never wrap.
-  text: { flexGrow: 1, flexBasis: 220, paddingHorizontal: 12, paddingVertical: 8 },
+  text: { flexGrow: 1, flexBasis: 200, paddingHorizontal: 12, paddingVertical: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
   action: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
 }));

@@ -6,6 +6,7 @@ import { spacing } from '@/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Column } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -33,35 +34,37 @@ export function ConfirmDialog({
   const { t } = useLocalizer();
   return (
     <Overlay title={title} onClose={onClose}>
-      <Card isFlush style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          bounces={false}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" preset="heading">
-            {title}
-          </Text>
-          <Text color="textMuted">{message}</Text>
-          <Column gap="xs" style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => {
-                onClose();
-                return onConfirm();
-              }}
-            />
-            <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onClose} />
-          </Column>
-        </ScrollView>
-      </Card>
+      <FontScaleLimit>
+        <Card isFlush style={styles.dialog}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" preset="heading">
+              {title}
+            </Text>
+            <Text color="textMuted">{message}</Text>
+            <Column gap="xs" style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                onPress={() => {
+                  onClose();
+                  return onConfirm();
+                }}
+              />
+              <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onClose} />
+            </Column>
+          </ScrollView>
+        </Card>
+      </FontScaleLimit>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', marginHorizontal: spacing.xl },
+  dialog: { maxHeight: '85%', marginHorizontal: spacing.lg },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
   actions: { marginTop: spacing.sm },
 });

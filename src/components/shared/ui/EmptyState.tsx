@@ -7,6 +7,8 @@ import { Column } from './layout';
 import { MascotScene } from './MascotScene';
 import { Text } from './Text';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 interface EmptyStateProps extends PropsWithChildren {
   title?: string;
   message: string;
@@ -18,7 +20,7 @@ export function EmptyState({ title, message, isNight, children }: EmptyStateProp
   const { height } = useWindowDimensions();
   return (
     <Column gap="lg" style={styles.container}>
-      <MascotScene width={Math.round(height / 4)} isNight={isNight} />
+      <MascotScene width={height < SHORT_SCREEN_HEIGHT ? 112 : 214} isNight={isNight} />
       <Column gap="xs" style={styles.text}>
         {title !== undefined && (
           <Text role="heading" preset="heading" isCentered>

@@ -1,14 +1,22 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 
-export function Field({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+interface FieldProps extends PropsWithChildren {
+  label: string;
+  counter?: ReactNode;
+}
+
+export function Field({ label, counter, children }: FieldProps): ReactElement {
   return (
     <Column gap="sm">
-      <Text preset="label">{label}</Text>
+      <Row wraps spreads>
+        <Text preset="label">{label}</Text>
+        {counter}
+      </Row>
       {children}
     </Column>
   );

@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/context/ThemeProvider';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 
 import { FeedbackLayer } from '../feedback/FeedbackLayer';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -44,7 +45,11 @@ export function Screen({
         },
       ]}
     >
-      {header && <View style={styles.header}>{header}</View>}
+      {header && (
+        <View style={styles.header}>
+          <FontScaleLimit>{header}</FontScaleLimit>
+        </View>
+      )}
       <View style={styles.body}>
         {hasOwnScrolling ? (
           children
@@ -63,7 +68,11 @@ export function Screen({
         )}
         <FeedbackLayer bottomInset={footer ? 0 : bottomInset} />
       </View>
-      {footer && <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -11,6 +11,8 @@ import { useTheme } from '@/context/ThemeProvider';
 import type { ColorName } from '@/theme';
 import { getMaxFontScale, textPresets, type TextPreset } from '@/typography';
 
+import { useFontScaleLimit } from './FontScaleLimit';
+
 interface TextProps extends NativeTextProps {
   preset?: TextPreset;
   color?: ColorName;
@@ -27,12 +29,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(maxFontSizeMultiplier, useFontScaleLimit());
   // Android caps fontSize at maxFontSizeMultiplier but keeps scaling an explicit lineHeight.
-  const usesFontLineHeight =
-    Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
+  const usesFontLineHeight = Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.base,
         styles[preset],
@@ -48,7 +50,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...textPresets,
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   fontLineHeight: { lineHeight: undefined },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { exceedsLength } from '@/lib/text';
-import { spacing } from '@/theme';
 import { MAX_BAR_FONT_SCALE } from '@/typography';
 
 import { Field, FieldError } from './Field';
@@ -37,17 +36,17 @@ export function TextField({
   const isTooLong = exceedsLength(props.value, maxLength);
   const message = isTooLong ? t('common.tooLong', { maxLength }) : error;
   return (
-    <Field label={props.label}>
+    <Field
+      label={props.label}
+      counter={
+        (props.multiline || isTooLong) && (
+          <LengthCounter value={props.value} maxLength={maxLength} />
+        )
+      }
+    >
       <TextInput
         hasError={message !== undefined}
         style={props.multiline && styles.multiline}
-        trailing={
-          (props.multiline || isTooLong) && (
-            <View style={styles.counter}>
-              <LengthCounter value={props.value} maxLength={maxLength} />
-            </View>
-          )
-        }
         {...props}
       />
       {message !== undefined && <FieldError message={message} />}
@@ -57,5 +56,4 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 76, maxHeight: 140, textAlignVertical: 'top' },
-  counter: { alignSelf: 'flex-end', paddingVertical: spacing.md },
 });

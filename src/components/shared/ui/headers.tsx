@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { useFontScale } from '@/hooks/useDevice';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
 
 import { ICON_BUTTON_SIZE, IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
 /** With less room than this for the titles, the action wraps below them. */
-const MIN_TITLE_WIDTH = 130;
+const MIN_TITLE_WIDTH = 120;
+/** A longer title holds a long name, and is set smaller so that its words stay whole. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 16;
 
 interface NavigationHeaderProps {
   title?: string;
@@ -31,12 +32,7 @@ export function NavigationHeader({ title, isForm, action }: NavigationHeaderProp
       />
       <Column grows>
         {title !== undefined && (
-          <Text
-            role="heading"
-            preset="section"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            isCentered
-          >
+          <Text role="heading" preset="section" isCentered>
             {title}
           </Text>
         )}
@@ -60,7 +56,10 @@ export function TabHeader({ eyebrow, title, action }: TabHeaderProps): ReactElem
         <Text preset="eyebrow" color="textMuted">
           {eyebrow}
         </Text>
-        <Text role="heading" preset="title">
+        <Text
+          role="heading"
+          preset={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {title}
         </Text>
       </View>

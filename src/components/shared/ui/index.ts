@@ -6,6 +6,7 @@ export { ChoiceTile } from './ChoiceTile';
 export { ConfirmDialog } from './ConfirmDialog';
 export { EmptyState } from './EmptyState';
 export { Field, FieldError } from './Field';
+export { FontScaleLimit } from './FontScaleLimit';
 export { Grid } from './Grid';
 export { NavigationHeader, TabHeader } from './headers';
 export { HeroPanel } from './HeroPanel';
