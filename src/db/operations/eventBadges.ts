@@ -4,7 +4,7 @@ import { BADGE_TARGETS } from '@/lib/rewards';
 import type { BadgeId, EventType, PottyEvent } from '@/types';
 
 import type { Connection } from '../connection';
-import { deleteBadge, replaceBadge } from '../tables/badges';
+import { deleteBadge, listEarnedBadges, replaceBadge } from '../tables/badges';
 import { findEventReachingDailyCount, findFirstEvent, listEventsOfTypes } from '../tables/events';
 
 interface EventBadgeRule {
@@ -38,13 +38,21 @@ const EVENT_BADGE_RULES: readonly EventBadgeRule[] = [
   },
 ];
 
-/** Earns, re-dates or locks each badge that depends on one of `changedTypes`. */
+/**
+ * Earns, re-dates or locks each badge that `changedEvents` can affect: one that depends on their
+ * type and was not earned on an earlier date.
+ */
 export async function syncEventBadges(
   connection: Connection,
-  changedTypes: readonly EventType[],
+  changedEvents: readonly PottyEvent[],
 ): Promise<void> {
+  const earnedBadges = await listEarnedBadges(connection);
   for (const { id, types, findEarningEvent } of EVENT_BADGE_RULES) {
-    if (!types.some((type) => changedTypes.includes(type))) continue;
+    const badge = earnedBadges.find((earnedBadge) => earnedBadge.id === id);
+    const isAffected = changedEvents.some(
+      ({ type, localDate }) => types.includes(type) && (!badge || localDate <= badge.earnedDate),
+    );
+    if (!isAffected) continue;
     const event = await findEarningEvent(connection);
     await (event ? replaceBadge(connection, id, event) : deleteBadge(connection, id));
   }
