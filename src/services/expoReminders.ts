@@ -5,7 +5,7 @@ import type { PermissionStatus, Reminder, Reminders, ScheduledReminder } from '.
 const CHANNEL_ID = 'routine-moments';
 
 /** Stored with each notification, because iOS and Android report triggers in different shapes. */
-type ReminderData = Pick<Reminder, 'momentId' | 'time'>;
+type ReminderData = Pick<Reminder, 'momentId' | 'time' | 'timeZone'>;
 
 async function setChannelName(name: string): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -31,9 +31,9 @@ async function requestPermission(): Promise<PermissionStatus> {
   return getPermission();
 }
 
-function schedule({ momentId, time, title, body }: Reminder): Promise<string> {
+function schedule({ momentId, time, timeZone, title, body }: Reminder): Promise<string> {
   const [hour, minute] = time.split(':');
-  const data: ReminderData = { momentId, time };
+  const data: ReminderData = { momentId, time, timeZone };
   return Notifications.scheduleNotificationAsync({
     // A request replaces the earlier one with the same identifier.
     identifier: `moment-${momentId}`,

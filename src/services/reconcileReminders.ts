@@ -10,12 +10,17 @@ interface ReconcileResult {
 }
 
 function hasSameContent(first: Reminder, second: Reminder): boolean {
-  return first.time === second.time && first.title === second.title && first.body === second.body;
+  return (
+    first.time === second.time &&
+    first.timeZone === second.timeZone &&
+    first.title === second.title &&
+    first.body === second.body
+  );
 }
 
 /**
- * Reschedules even an unchanged reminder, because Android keeps an alarm's old instant after a
- * time-zone change. The exception is one due in the last hour: its inexact alarm may be pending.
+ * Reschedules even an unchanged reminder, because Android still lists an alarm that the system has
+ * canceled. The exception is one due in the last hour: its inexact alarm may be pending.
  */
 async function reconcileReminder(
   reminders: Reminders,
@@ -23,13 +28,16 @@ async function reconcileReminder(
   existing: readonly ScheduledReminder[],
   currentTime: LocalTime,
 ): Promise<string> {
-  const kept = wasDueInLastHour(expected.time, currentTime)
-    ? existing.find((reminder) => hasSameContent(reminder, expected))
-    : undefined;
+  const unchanged = existing.find((reminder) => hasSameContent(reminder, expected));
   for (const reminder of existing) {
-    if (reminder !== kept) await reminders.cancel(reminder.id);
+    if (reminder !== unchanged) await reminders.cancel(reminder.id);
   }
-  return kept?.id ?? reminders.schedule(expected);
+  if (unchanged && wasDueInLastHour(expected.time, currentTime)) return unchanged.id;
+
+  // Scheduling first leaves `unchanged` active if `schedule` rejects.
+  const id = await reminders.schedule(expected);
+  if (unchanged && unchanged.id !== id) await reminders.cancel(unchanged.id);
+  return id;
 }
 
 /**
@@ -42,13 +50,13 @@ export async function reconcileReminders(
   currentTime: LocalTime,
 ): Promise<ReconcileResult> {
   const scheduledReminders = await reminders.listScheduled();
+  const errors: unknown[] = [];
   for (const { id, momentId } of scheduledReminders) {
-    if (!expectedReminders.some((expected) => expected.momentId === momentId))
-      await reminders.cancel(id);
+    if (expectedReminders.some((expected) => expected.momentId === momentId)) continue;
+    await reminders.cancel(id).catch((error: unknown) => errors.push(error));
   }
 
   const notificationIds = new Map<string, string>();
-  const errors: unknown[] = [];
   for (const expected of expectedReminders) {
     const existing = scheduledReminders.filter(({ momentId }) => momentId === expected.momentId);
     try {

@@ -4,6 +4,8 @@ import type { LocalTime } from '@/types';
 export interface Reminder {
   momentId: string;
   time: LocalTime;
+  /** The phone's zone when the reminder was scheduled. */
+  timeZone: string;
   title: string;
   body: string;
 }

@@ -44,9 +44,9 @@ export function createReminderStore(
   const enqueue = createSerialQueue();
 
   async function updatePermission({ requestsPermission }: SyncOptions): Promise<void> {
-    // Clearing the status keeps the "denied" banner from showing behind the prompt.
-    if (requestsPermission && state.getState().permission === 'denied')
-      state.setState({ permission: null });
+    // The first enabled moment prompts. A null status keeps the "denied" banner from showing behind it.
+    const isFirstMoment = listEnabledMoments(records.state.getState().moments).length === 1;
+    if (requestsPermission && isFirstMoment) state.setState({ permission: null });
     await reminders.setChannelName(localizer.getState().t('reminders.channelName'));
     const permission = await (requestsPermission
       ? reminders.requestPermission()
@@ -61,6 +61,7 @@ export function createReminderStore(
     return listEnabledMoments(moments).map((moment) => ({
       momentId: moment.id,
       time: moment.time,
+      timeZone: clock.getTimeZone(),
       title: t('reminders.title'),
       body: formatReminderBody(t, moment, child?.name ?? ''),
     }));

@@ -51,6 +51,7 @@ test('a failure for one moment does not leave a later moment at its old time', a
   await app.actions.editMoment(bathId, { time: '19:00' });
 
   expect(await reminders.listScheduled()).toMatchObject([
+    { time: '07:00' },
     { id: app.getMoment('bath').notificationId, time: '19:00' },
   ]);
 });
