@@ -8,6 +8,8 @@ import { classifyNights, type NightOutcome } from './nights';
 import type { EventCounts, EventCountsByDate } from './tallies';
 
 const SUMMARY_DATE_COUNT = 14;
+/** A gap that starts earlier than this before the summary is most likely a period without logging. */
+const MAX_GAP_LOOKBACK_DAYS = 7;
 
 export interface PoopGap {
   start: Timestamp;
@@ -37,7 +39,7 @@ export interface HealthRecords {
   events: PottyEvent[];
   /** Covers the summary and every date since `previousPoop`. */
   countsByDate: EventCountsByDate;
-  /** The last poop before the summary. The first gap starts there. */
+  /** The last poop before the summary. */
   previousPoop: PottyEvent | null;
 }
 
@@ -69,8 +71,13 @@ export function summarizeHealth(records: HealthRecords, now: Timestamp): HealthS
   const nights = classifyNights(records.events);
   const events = records.events.filter((event) => event.localDate >= startDate);
   const poops = events.filter((event) => POOP_TYPES.includes(event.type));
-  if (previousPoop) poops.unshift(previousPoop);
-  const lastPoop = poops.at(-1);
+  const lastPoop = poops.at(-1) ?? previousPoop;
+  if (
+    previousPoop &&
+    countDaysBetween(previousPoop.localDate, startDate) <= MAX_GAP_LOOKBACK_DAYS
+  ) {
+    poops.unshift(previousPoop);
+  }
   return {
     startDate,
     endDate: now.localDate,
