@@ -6,7 +6,7 @@ const APP_FILES = ['index.tsx', 'app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
 
 // A layer may import its own directories and those of every layer below it.
 const LAYERS = [
-  ['index.tsx', 'src/AppRoot.tsx', 'app'],
+  ['index.tsx', 'src/AppRoot.tsx', 'src/phoneServices.ts', 'app'],
   ['src/components'],
   ['src/hooks', 'src/context'],
   ['src/stores'],
@@ -42,7 +42,7 @@ const APP_IMPORTS = [
 
 const APP_GLOBALS = [
   { name: '__DEV__', message: 'Development-only code belongs in dev/.' },
-  { name: 'crypto', message: 'Hermes has no global crypto; use expo-crypto.' },
+  { name: 'crypto', message: 'Hermes has no global crypto; SQLite generates the ids.' },
   ...['Buffer', 'document', 'localStorage'].map((name) => ({
     name,
     message: 'Missing in Hermes.',

@@ -39,8 +39,8 @@ export const textPresets = {
 export type TextPreset = keyof typeof textPresets;
 
 export const MAX_FONT_SCALE = 2;
-/** Fixed bars cannot scroll, so their text scales less and leaves room for the screen. */
-export const MAX_BAR_FONT_SCALE = 1.35;
+/** For text in an area that must stay on screen whole, such as a bar or a dialog. */
+export const MAX_COMPACT_FONT_SCALE = 1.35;
 /** The size at which a long word still fits on a 320-point screen. */
 const MAX_SCALED_FONT_SIZE = 38;
 

@@ -64,7 +64,13 @@ export function searchContent(language: Language, query: string): SearchResult[]
   return rankResults(getSearchIndex(language), query, detectWarning(language, query));
 }
 
-/** Returns the link to show under a chat `message`. It is never the pediatrician guide. */
-export function findMatchingContent(language: Language, message: string): SearchResult | null {
-  return findBestResult(getSearchIndex(language), message, detectWarning(language, message));
+interface MessageAnalysis {
+  warning: Warning | null;
+  /** The script or guide to link. It is never the pediatrician guide, which `warning` opens. */
+  match: SearchResult | null;
+}
+
+export function analyzeMessage(language: Language, message: string): MessageAnalysis {
+  const warning = detectWarning(language, message);
+  return { warning, match: findBestResult(getSearchIndex(language), message, warning) };
 }

@@ -3,6 +3,8 @@ import { createSerialQueue } from '@/lib/serialQueue';
 import type { Connection } from './connection';
 import { listPendingMigrations, runMigrations } from './migrations';
 
+const TRUNCATE_WAL_SQL = 'PRAGMA wal_checkpoint(TRUNCATE)';
+
 export type Operation<Result> = (connection: Connection) => Promise<Result>;
 
 /**
@@ -54,13 +56,13 @@ export function createDatabase(openConnection: () => Promise<Connection>): Datab
         await connection.execAsync(
           'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
         );
+        await connection.execAsync(TRUNCATE_WAL_SQL);
         if (migrations.length > 0) {
           await runTransaction(connection, () => runMigrations(connection, migrations));
         }
       }),
     read: runQueued,
     write: (operation) => runQueued((connection) => runTransaction(connection, operation)),
-    compact: () =>
-      runQueued((connection) => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    compact: () => runQueued((connection) => connection.execAsync(`VACUUM; ${TRUNCATE_WAL_SQL}`)),
   };
 }

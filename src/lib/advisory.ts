@@ -16,7 +16,7 @@ interface AdvisoryInput extends RegressionInput {
   settings: Pick<Settings, 'noPoopDismissedDate' | 'regressionDismissedDate'>;
 }
 
-/** Selects the one advisory card that Today shows. Health comes first. */
+/** Selects the one advisory card that Today shows. `noPoop` has priority over `regression`. */
 export function selectAdvisory(input: AdvisoryInput): Advisory | null {
   const { dateCountWithoutPoop, settings, today } = input;
   if (dateCountWithoutPoop >= NO_POOP_MIN_DATE_COUNT && settings.noPoopDismissedDate !== today) {

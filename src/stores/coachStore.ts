@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Connection } from '@/db/connection';
+import type { Database } from '@/db/database';
 import {
   deleteCoachMessages,
   insertCoachMessage,
@@ -23,7 +24,8 @@ export interface CoachState {
   draft: string;
   /** Aborts the one request in flight. Null when there is none. */
   requestController: AbortController | null;
-  isRateLimited: boolean;
+  /** The message that the server last refused with status 429. */
+  rateLimitedMessageId: string | null;
 }
 
 export interface CoachStore {
@@ -44,13 +46,14 @@ type SaveOutgoingMessage = (connection: Connection, now: Timestamp) => Promise<O
 
 export function createCoachStore(
   coachClient: CoachClient | null,
+  database: Database,
   records: RecordStore,
   device: DeviceStore,
 ): CoachStore {
   const state = createStore<CoachState>(() => ({
     draft: '',
     requestController: null,
-    isRateLimited: false,
+    rateLimitedMessageId: null,
   }));
 
   function getChildName(): string {
@@ -90,7 +93,7 @@ export function createCoachStore(
       if (!signal.aborted) await saveReply(messageId, reply.text);
     } catch (error) {
       if (signal.aborted) return;
-      state.setState({ isRateLimited: error instanceof CoachRateLimitError });
+      if (error instanceof CoachRateLimitError) state.setState({ rateLimitedMessageId: messageId });
       await records.write(['coachMessages'], markSendingMessagesFailed);
     }
   }
@@ -101,7 +104,7 @@ export function createCoachStore(
       return;
     const requestController = new AbortController();
     const { signal } = requestController;
-    state.setState({ requestController, isRateLimited: false });
+    state.setState({ requestController, rateLimitedMessageId: null });
     const saved = await records.write(['coachMessages'], async (connection, now) => {
       // An earlier message is still `sending` when its outcome could not be saved.
       await markSendingMessagesFailed(connection);
@@ -116,7 +119,7 @@ export function createCoachStore(
 
   function abortRequest(): void {
     state.getState().requestController?.abort();
-    state.setState({ requestController: null, isRateLimited: false });
+    state.setState({ requestController: null, rateLimitedMessageId: null });
   }
 
   return {
@@ -149,9 +152,12 @@ export function createCoachStore(
         ),
       })),
     abortRequest,
-    startNewConversation() {
+    async startNewConversation() {
       abortRequest();
-      return records.write(['coachMessages'], deleteCoachMessages);
+      const result = await records.write(['coachMessages'], deleteCoachMessages);
+      // After a failure, the checkpoint at the next launch removes the text from the WAL.
+      if (result.ok) await database.compact().catch(console.error);
+      return result;
     },
   };
 }

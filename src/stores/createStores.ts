@@ -34,7 +34,7 @@ export function createStores(services: Services): Stores {
   const records = createRecordStore(database, services.clock, feedback);
   const localizer = createLocalizerStore(records, device);
   const reminders = createReminderStore(services, database, records, localizer);
-  const coach = createCoachStore(services.coachClient, records, device);
+  const coach = createCoachStore(services.coachClient, database, records, device);
   const session = createSessionStore({ database, records, reminders, coach, feedback });
   const actions = {
     ...createEventActions(records, services.clock),

@@ -51,7 +51,7 @@ export function createSessionStore({
       await records.write(['coachMessages'], markSendingMessagesFailed);
     }
     // This completes a deleteAllData that was interrupted between its commit and its compaction.
-    if (!child) await database.compact();
+    if (!child) await database.compact().catch(console.error);
   }
 
   return {

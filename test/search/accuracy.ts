@@ -1,4 +1,4 @@
-import { detectWarning, findMatchingContent, searchContent } from '../../src/data/search';
+import { detectWarning, analyzeMessage, searchContent } from '../../src/data/search';
 import indirectQuestions from '../fixtures/search/indirectQuestions.json';
 import parentQuestions from '../fixtures/search/parentQuestions.json';
 import syntheticCases from '../fixtures/search/syntheticCases.json';
@@ -15,7 +15,7 @@ function isInTopThree({ language, text, labels }) {
 }
 
 function hasExpectedLink({ language, text, labels }) {
-  return labels.includes(findMatchingContent(language, text)?.id ?? 'none');
+  return labels.includes(analyzeMessage(language, text).match?.id ?? 'none');
 }
 
 function hasWarning({ language, text }) {

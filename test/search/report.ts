@@ -1,5 +1,5 @@
 // Prints the figures in docs/search.md. Run with `npx tsx test/search/report.ts`.
-import { detectWarning, findMatchingContent, searchContent } from '../../src/data/search';
+import { detectWarning, analyzeMessage, searchContent } from '../../src/data/search';
 import parentQuestions from '../fixtures/search/parentQuestions.json';
 import { DATA_SETS } from './accuracy';
 
@@ -21,7 +21,7 @@ console.table({
   'first detectWarning (ms)': measureMedianMs(() => detectWarning('en', 'hello'), 1),
   'first searchContent (ms)': measureMedianMs(() => searchContent('en', 'hello'), 1),
   'detectWarning (ms)': measureMedianMs(() => detectWarning('en', LONG_MESSAGE), 200),
-  'findMatchingContent (ms)': measureMedianMs(() => findMatchingContent('en', LONG_MESSAGE), 200),
+  'analyzeMessage (ms)': measureMedianMs(() => analyzeMessage('en', LONG_MESSAGE).match, 200),
   'searchContent (ms)': measureMedianMs(() => searchContent('en', 'wont sit on the pot'), 200),
 });
 

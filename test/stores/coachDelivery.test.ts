@@ -68,12 +68,14 @@ describe('sendMessage', () => {
     expect(app.device.state.getState().isOnline).toBe(true);
   });
 
-  test('sets isRateLimited after a 429', async () => {
+  test('sets rateLimitedMessageId after a 429', async () => {
     send.mockRejectedValueOnce(new CoachRateLimitError());
 
     await app.coach.sendMessage('Help');
 
-    expect(app.coach.state.getState().isRateLimited).toBe(true);
+    expect(app.coach.state.getState().rateLimitedMessageId).toBe(
+      app.getRecords().coachMessages[0].id,
+    );
   });
 
   test('sends once on a double tap', async () => {

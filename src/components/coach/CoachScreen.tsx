@@ -12,11 +12,15 @@ import { CoachIntroduction } from './CoachIntroduction';
 import { CoachUnavailable } from './CoachUnavailable';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
+import { DraftHelp } from './DraftHelp';
 
 export function CoachScreen(): ReactElement {
   const hasClient = useServices().coachClient !== null;
   const isOnline = useDevice((state) => state.isOnline);
   const hasMessages = useRecords(({ coachMessages }) => coachMessages.length > 0);
+  const isAwaitingReply = useRecords(
+    ({ coachMessages }) => coachMessages.at(-1)?.status === 'sending',
+  );
   const hasDraft = useCoachStore((state) => !isBlank(state.draft));
   const hasLargeText = useHasLargeText();
   const isNarrowScreen = useIsNarrowScreen();
@@ -45,7 +49,12 @@ export function CoachScreen(): ReactElement {
     <Screen hasOwnScrolling header={isHeaderFixed && <CoachHeader />} footer={composer}>
       <Conversation
         header={!isHeaderFixed && <CoachHeader />}
-        footer={unavailableNotice}
+        footer={
+          <>
+            {unavailableNotice}
+            {(!canSend || isAwaitingReply) && <DraftHelp />}
+          </>
+        }
         canRetry={canSend}
       />
     </Screen>

@@ -16,7 +16,7 @@ import { MAX_MESSAGE_LENGTH } from '@/lib/coachRequest';
 import { isSendableMessage } from '@/lib/conversation';
 import { exceedsLength } from '@/lib/text';
 import { radii } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/typography';
 
 const COUNTER_THRESHOLD = 0.8 * MAX_MESSAGE_LENGTH;
 const SEND_BUTTON_SIZE = 52;
@@ -46,7 +46,7 @@ export function Composer({ canSend }: { canSend: boolean }): ReactElement {
           label={t('coach.inputLabel')}
           placeholder={t('coach.placeholder')}
           // The placeholder has one line.
-          maxFontSizeMultiplier={draft === '' ? 1 : MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={draft === '' ? 1 : MAX_COMPACT_FONT_SCALE}
           hasError={isTooLong}
           value={draft}
           onChangeText={setDraft}

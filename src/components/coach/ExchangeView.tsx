@@ -19,7 +19,7 @@ function PendingReply(): ReactElement {
   const { t } = useLocalizer();
   const { colors } = useTheme();
   return (
-    <CoachBubble>
+    <CoachBubble spokenText={t('coach.sending')}>
       <Row>
         <ActivityIndicator aria-hidden color={colors.primary} />
         <Text color="textMuted">{t('coach.sending')}</Text>
@@ -37,7 +37,7 @@ function DeliveryFailure({
 }): ReactElement {
   const { t } = useLocalizer();
   const { retryMessage } = useStores().coach;
-  const isRateLimited = useCoachStore((state) => state.isRateLimited);
+  const isRateLimited = useCoachStore((state) => state.rateLimitedMessageId === messageId);
   return (
     <Row wraps style={styles.failure}>
       <FieldError message={t(isRateLimited ? 'coach.rateLimited' : 'coach.failed')} />
@@ -72,8 +72,8 @@ export const ExchangeView = memo(function ExchangeView({
       {!isPending && !reply && (
         <DeliveryFailure messageId={question.id} canRetry={canRetry && !hasRequest} />
       )}
-      {reply && (
-        <CoachBubble>
+      {replyText !== undefined && (
+        <CoachBubble spokenText={replyText}>
           <Text selectable>{replyText}</Text>
         </CoachBubble>
       )}

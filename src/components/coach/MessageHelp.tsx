@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { getContentLink } from '@/components/shared/contentLinks';
 import { Chip, FontScaleLimit } from '@/components/shared/ui';
-import { detectWarning, findMatchingContent, type SearchResult } from '@/data/search';
+import { analyzeMessage, type SearchResult } from '@/data/search';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { COACH_BUBBLE_INDENT } from './bubbles';
-import { isEmergency, WarningCard } from './WarningCard';
+import { WarningCard } from './WarningCard';
 
 function MatchLink({ match }: { match: SearchResult }): ReactElement {
   const { t, content } = useLocalizer();
@@ -35,9 +35,7 @@ export const MessageHelp = memo(function MessageHelp({
   isAnnounced,
 }: MessageHelpProps): ReactElement {
   const { language } = useLocalizer();
-  const warning = detectWarning(language, text);
-  // In an emergency, nothing competes with the card.
-  const match = isEmergency(warning) ? null : findMatchingContent(language, text);
+  const { warning, match } = analyzeMessage(language, text);
   return (
     <FontScaleLimit>
       {match && <MatchLink match={match} />}

@@ -9,10 +9,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEmergencyNumberText } from '@/hooks/useHelplines';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { getGuide } from '@/lib/content';
-
-export function isEmergency(warning: Warning | null): boolean {
-  return warning === 'emergency' || warning === 'caregiver';
-}
+import { requiresImmediateHelp } from '@/lib/search/signs';
 
 interface WarningCardProps {
   warning: Warning;
@@ -23,7 +20,7 @@ export function WarningCard({ warning, isAnnounced }: WarningCardProps): ReactEl
   const { t, content } = useLocalizer();
   const emergencyNumber = useEmergencyNumberText();
   const title = t(`coach.warnings.${warning}.title`);
-  const tone = isEmergency(warning) ? 'danger' : 'star';
+  const tone = requiresImmediateHelp(warning) ? 'danger' : 'star';
   const guideId = warning === 'caregiver' ? 'temper' : 'pediatrician';
   useAnnouncement(isAnnounced ? title : undefined);
 
@@ -38,7 +35,9 @@ export function WarningCard({ warning, isAnnounced }: WarningCardProps): ReactEl
         </Row>
         <Text>{t(`coach.warnings.${warning}.body`, { emergencyNumber })}</Text>
       </Column>
-      {isEmergency(warning) && <HelplineButtons includesChildhelp={warning === 'caregiver'} />}
+      {requiresImmediateHelp(warning) && (
+        <HelplineButtons includesChildhelp={warning === 'caregiver'} />
+      )}
       <Button
         variant="surface"
         label={getGuide(content, guideId).title}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Mascot, Text } from '@/components/shared/ui';
 import { createThemedStyles } from '@/context/ThemeProvider';
+import { useLocalizer } from '@/hooks/useLocalizer';
 import { radii, spacing } from '@/theme';
 
 const AVATAR_SIZE = 36;
@@ -10,8 +11,14 @@ export const COACH_BUBBLE_INDENT = AVATAR_SIZE + spacing.xs;
 
 export function UserBubble({ text }: { text: string }): ReactElement {
   const styles = useStyles();
+  const { t } = useLocalizer();
   return (
-    <View style={[styles.bubble, styles.userBubble]}>
+    <View
+      accessible
+      role="group"
+      aria-label={t('coach.spokenQuestion', { text })}
+      style={[styles.bubble, styles.userBubble]}
+    >
       <Text selectable color="onHero">
         {text}
       </Text>
@@ -19,12 +26,23 @@ export function UserBubble({ text }: { text: string }): ReactElement {
   );
 }
 
-export function CoachBubble({ children }: PropsWithChildren): ReactElement {
+export function CoachBubble({
+  spokenText,
+  children,
+}: PropsWithChildren<{ spokenText: string }>): ReactElement {
   const styles = useStyles();
+  const { t } = useLocalizer();
   return (
     <View style={styles.coachRow}>
       <Mascot size={AVATAR_SIZE} />
-      <View style={[styles.bubble, styles.coachBubble]}>{children}</View>
+      <View
+        accessible
+        role="group"
+        aria-label={t('coach.spokenReply', { text: spokenText })}
+        style={[styles.bubble, styles.coachBubble]}
+      >
+        {children}
+      </View>
     </View>
   );
 }

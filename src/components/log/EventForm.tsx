@@ -46,11 +46,12 @@ export function EventForm({
   const { t, formatRelativeDate, formatTime } = useLocalizer();
   const { showSnackbar } = useStores().feedback;
   const today = useToday();
-  const [unchangedValues, setUnchangedValues] = useState(initialValues);
+  const [baseline, setBaseline] = useState({ values: initialValues, isSaved: false });
   const [values, setValues] = useState(initialValues);
   const [timeError, setTimeError] = useState<EventTimeError>();
   const [saveCount, setSaveCount] = useState(0);
-  const { discardDialog, closeForm } = useDiscardGuard(!shallow(values, unchangedValues));
+  const hasChanges = !shallow(values, baseline.values);
+  const { discardDialog, closeForm } = useDiscardGuard(hasChanges);
   // While the time has an error, the error stays in view instead of the note.
   const scrollProps = useKeyboardScroll({ isEnabled: !timeError });
 
@@ -66,12 +67,14 @@ export function EventForm({
   function startNextEvent(): void {
     const nextValues = { ...values, note: '' };
     setValues(nextValues);
-    setUnchangedValues(nextValues);
+    setBaseline({ values: nextValues, isSaved: true });
     scrollProps.ref.current?.scrollTo({ y: 0 });
   }
 
   async function saveEvent(onSaved: () => void): Promise<void> {
     Keyboard.dismiss();
+    // After "Save and add another", an untouched form holds the event that was just saved.
+    if (baseline.isSaved && !hasChanges) return onSaved();
     const result = await onSave(values);
     setTimeError(result.timeError);
     setSaveCount(saveCount + 1);

@@ -38,7 +38,7 @@ export function MomentForm({
   const { t } = useLocalizer();
   const initialLabel = initialValues.label ?? '';
   const [label, setLabel] = useState(initialLabel);
-  // A suggestion brings its usual time, but never replaces a time that was chosen or prefilled.
+  // `suggestedTime` applies only while `chosenTime` is undefined.
   const [chosenTime, setChosenTime] = useState(initialValues.time);
   const [suggestedTime, setSuggestedTime] = useState(DEFAULT_CUSTOM_MOMENT_TIME);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);

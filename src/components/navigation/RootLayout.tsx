@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -12,7 +12,16 @@ import { useAppFonts } from '@/hooks/useAppFonts';
 
 import { RootStack } from './RootStack';
 
-/** Keeps the splash screen until the fonts and the records are loaded. */
+/** Hides the splash screen once a screen has rendered. The route "/" renders only a redirect. */
+function SplashDismissal({ hasLaunchFailed }: { hasLaunchFailed: boolean }): null {
+  const hasScreen = usePathname() !== '/' || hasLaunchFailed;
+  useEffect(() => {
+    if (hasScreen) hideSplashScreen();
+  }, [hasScreen]);
+  return null;
+}
+
+/** Renders nothing, behind the splash screen, until the fonts and the records are loaded. */
 export function RootLayout(): ReactElement | null {
   const { session } = useStores();
   const { scheme, colors } = useTheme();
@@ -21,9 +30,6 @@ export function RootLayout(): ReactElement | null {
 
   useEffect(() => void session.launchApp(), [session]);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
-  useEffect(() => {
-    if (!isLoading) hideSplashScreen();
-  }, [isLoading]);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -39,6 +45,7 @@ export function RootLayout(): ReactElement | null {
       ) : (
         <DatabaseErrorScreen status={status} onRetry={session.launchApp} />
       )}
+      <SplashDismissal hasLaunchFailed={status !== 'ready'} />
     </ThemeProvider>
   );
 }

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/context/ThemeProvider';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { parseTabName, type TabName } from '@/lib/tabs';
 import { BAR_MARGIN } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/typography';
 
 // `tab` maps to no iOS trait, so VoiceOver would read a tab as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Text
               preset={isSelected ? 'tinyBold' : 'tiny'}
               color={color}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {t(`tabs.${name}`)}
             </Text>

@@ -10,7 +10,7 @@ import { getDayCard } from '@/lib/content';
 import { isActiveDay } from '@/lib/program';
 import { radii } from '@/theme';
 import type { ProgramDay } from '@/types';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/typography';
 
 const STATUS_STYLES = {
   done: { fill: 'primary', numberColor: 'onPrimary', indicator: 'check' },
@@ -39,7 +39,7 @@ export function ProgramDayRow({ day }: { day: ProgramDay }): ReactElement {
         aria-label={[localizer.t('program.day', { day: day.dayIndex }), title, status].join(', ')}
         leading={
           <View style={[styles.number, { backgroundColor: colors[fill] }]}>
-            <Text preset="label" color={numberColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text preset="label" color={numberColor} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {day.dayIndex}
             </Text>
           </View>

@@ -40,7 +40,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     ),
     closeForm() {
       isClosing.current = true;
-      navigateBack();
+      // The parent can leave while a save waits for the reminders to synchronize.
+      if (navigation.isFocused()) navigateBack();
     },
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DayCard } from '@/components/program/DayCard';
 import { PauseRow } from '@/components/program/PauseRow';
 import { getContentLink } from '@/components/shared/contentLinks';
+import { Deferred } from '@/components/shared/Deferred';
 import { ListCard, ListRow } from '@/components/shared/ui';
 import { useActions } from '@/hooks/useActions';
 import { useToday } from '@/hooks/useDevice';
@@ -47,17 +48,19 @@ export function ActiveDay({ day }: { day: ProgramDay }): ReactElement {
       >
         <DayActions day={day} />
       </DayCard>
-      <TodayLinks scriptId={card.scriptId} />
-      <ListCard>
-        <ListRow
-          icon={{ name: otherVariant === 'slower' ? 'tortoise' : 'walk', tone: 'primary' }}
-          title={t(`today.switchTo.${otherVariant}.title`)}
-          subtitle={t(`today.switchTo.${otherVariant}.body`)}
-          indicator="swap-horizontal"
-          onPress={() => setDayVariant(otherVariant)}
-        />
-        <PauseRow />
-      </ListCard>
+      <Deferred>
+        <TodayLinks scriptId={card.scriptId} />
+        <ListCard>
+          <ListRow
+            icon={{ name: otherVariant === 'slower' ? 'tortoise' : 'walk', tone: 'primary' }}
+            title={t(`today.switchTo.${otherVariant}.title`)}
+            subtitle={t(`today.switchTo.${otherVariant}.body`)}
+            indicator="swap-horizontal"
+            onPress={() => setDayVariant(otherVariant)}
+          />
+          <PauseRow />
+        </ListCard>
+      </Deferred>
     </>
   );
 }

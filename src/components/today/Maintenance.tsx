@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DayCard } from '@/components/program/DayCard';
+import { Deferred } from '@/components/shared/Deferred';
 import { Button } from '@/components/shared/ui';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
@@ -21,7 +22,9 @@ export function Maintenance(): ReactElement {
           onPress={() => router.navigate('/today/summary')}
         />
       </DayCard>
-      <TodayLinks scriptId={card.scriptId} />
+      <Deferred>
+        <TodayLinks scriptId={card.scriptId} />
+      </Deferred>
     </>
   );
 }

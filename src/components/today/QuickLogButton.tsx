@@ -46,7 +46,7 @@ export function QuickLogButton({
   );
 }
 
-// A button is never narrower than its label: the others give way, and then the bar wraps.
+// A button's flex basis is its label's width, so the bar wraps before a label is clipped.
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,

@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/context/ThemeProvider';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecords } from '@/hooks/useRecords';
 import { radii } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/typography';
 
 export function StarButton(): ReactElement {
   const styles = useStyles();
@@ -44,7 +44,7 @@ export function StarButton(): ReactElement {
         style={styles.button}
       >
         <Icon name="star" color="star" size={20} />
-        <Text preset="bodyBold" color="star" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text preset="bodyBold" color="star" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {starCount}
         </Text>
       </PressableScale>

@@ -12,7 +12,7 @@ const MIN_STEM_LENGTH = 3;
 const MIN_CORRECTED_STEM_LENGTH = 6;
 
 function isNumeric(text: string): boolean {
-  return text >= '0' && text < ':';
+  return /^\d/.test(text);
 }
 
 function parseRange(term: string): { term: string; min: number; max: number } {

@@ -1,8 +1,8 @@
 import type { SearchResult } from './documents';
 import { parseQuery } from './query';
 import { KEYWORD_WEIGHTS, scoreTopics, type ScoredResult } from './scoring';
-import type { SearchIndex } from './searchIndex';
-import type { Warning } from './signs';
+import type { SearchIndex, Topic } from './searchIndex';
+import { requiresImmediateHelp, type Warning } from './signs';
 import { splitWords } from './tokens';
 
 const MAX_RESULT_COUNT = 5;
@@ -16,13 +16,12 @@ const TRAINING_LIST = '@training';
 const TEMPER_GUIDE: SearchResult = { kind: 'guide', id: 'temper' };
 const PEDIATRICIAN_GUIDE: SearchResult = { kind: 'guide', id: 'pediatrician' };
 
-/** Returns the topics whose title starts with the words of `query`. */
-function findTitleMatches(index: SearchIndex, query: string): SearchResult[] {
-  const words = splitWords(query);
+/** Returns the topics whose title starts with `words`. */
+function findTitleMatches(index: SearchIndex, words: string[]): Topic[] {
   if (words.every((word) => index.stopWords.has(word))) return [];
-  return index.topics
-    .filter(({ titleWords }) => words.every((word, wordIndex) => word === titleWords[wordIndex]))
-    .map((topic) => topic.result);
+  return index.topics.filter(({ titleWords }) =>
+    words.every((word, wordIndex) => word === titleWords[wordIndex]),
+  );
 }
 
 function getWarningGuides(warning: Warning | null): SearchResult[] {
@@ -41,7 +40,7 @@ function removeDuplicates(results: SearchResult[]): SearchResult[] {
   return [...new Map(results.map((result) => [result.id, result])).values()];
 }
 
-/** Orders the results for `query`: its title, then the guide for its `warning`, then by score. */
+/** Orders the results: a whole title, the guide for `warning`, title prefixes, then by score. */
 export function rankResults(
   index: SearchIndex,
   query: string,
@@ -49,9 +48,15 @@ export function rankResults(
 ): SearchResult[] {
   const scoredResults = scoreTopics(index, parseQuery(index, query, { isTyping: true }));
   const minScore = (scoredResults[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+  const words = splitWords(query);
+  const titleMatches = findTitleMatches(index, words);
+  const wholeTitleMatches = titleMatches.filter(
+    ({ titleWords }) => titleWords.length === words.length,
+  );
   const results = removeDuplicates([
-    ...findTitleMatches(index, query),
+    ...wholeTitleMatches.map(({ result }) => result),
     ...getWarningGuides(warning),
+    ...titleMatches.map(({ result }) => result),
     ...scoredResults.filter(({ score }) => score >= minScore).map(({ result }) => result),
   ]);
 
@@ -67,9 +72,8 @@ export function findBestResult(
   message: string,
   warning: Warning | null,
 ): SearchResult | null {
-  // A training script must not compete with the card that says to get emergency care.
-  if (warning === 'emergency') return null;
-  if (warning === 'caregiver') return TEMPER_GUIDE;
+  // The warning card is then the only action shown under the message.
+  if (requiresImmediateHelp(warning)) return null;
 
   const query = parseQuery(index, message, { isTyping: false });
   const scoredResults = scoreTopics(index, query).filter(

@@ -51,3 +51,7 @@ export const SIGN_IDS = {
 } as const satisfies Record<Warning, readonly string[]>;
 
 export type SignId = (typeof SIGN_IDS)[Warning][number];
+
+export function requiresImmediateHelp(warning: Warning | null): boolean {
+  return warning === 'emergency' || warning === 'caregiver';
+}

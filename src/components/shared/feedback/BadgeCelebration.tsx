@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import Animated, { useReducedMotion, ZoomIn } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { radii, spacing } from '@/theme';
 
 import { BadgeMedal } from '../BadgeMedal';
+import { Deferred } from '../Deferred';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -19,9 +20,7 @@ function Confetti(): ReactElement | null {
   const { width } = useWindowDimensions();
   const { gold, primary, pee, accident } = useTheme().colors;
   const colors = useMemo(() => [gold, primary, pee, accident], [gold, primary, pee, accident]);
-  // The particles mount in a later render, so that they never delay the confirmation.
-  const isVisible = useDeferredValue(!useReducedMotion(), false);
-  if (!isVisible) return null;
+  if (useReducedMotion()) return null;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.confetti]}>
       <ConfettiCannon
@@ -46,7 +45,7 @@ export function BadgeCelebration(): ReactElement | null {
   if (!firstBadgeId) return null;
 
   return (
-    <>
+    <Deferred>
       <Confetti key={firstBadgeId} />
       <Animated.View entering={ZoomIn.duration(220)} style={styles.card}>
         <BadgeMedal id={firstBadgeId} isEarned size={48} />
@@ -57,7 +56,7 @@ export function BadgeCelebration(): ReactElement | null {
           <Text preset="bodyBold">{badgeIds.map((id) => t(`badges.${id}.name`)).join(' · ')}</Text>
         </Column>
       </Animated.View>
-    </>
+    </Deferred>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useStores } from '@/context/ServicesProvider';
 import { createThemedStyles } from '@/context/ThemeProvider';
@@ -10,14 +10,22 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 
+// It has no fade, so that the confirmation is readable in its first frame.
+const ENTER_ANIMATION = {
+  animationName: { from: { transform: [{ scale: 0.94 }] } },
+  animationDuration: '160ms',
+  animationTimingFunction: 'ease-out',
+} as const;
+
 export function Snackbar(): ReactElement | null {
   const styles = useStyles();
   const { hideSnackbar } = useStores().feedback;
   const message = useSnackbarMessage();
+  const reducesMotion = useReducedMotion();
   if (!message) return null;
 
   return (
-    <Animated.View role="status" entering={FadeInDown.duration(140)} style={styles.snackbar}>
+    <Animated.View role="status" style={[styles.snackbar, !reducesMotion && ENTER_ANIMATION]}>
       <View style={styles.text}>
         <Text preset="label" color="onSnackbar">
           {message.title}

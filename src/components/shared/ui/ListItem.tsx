@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/context/ThemeProvider';
 import { useFontScale } from '@/hooks/useDevice';
 import { radii } from '@/theme';
-import { MAX_BAR_FONT_SCALE, textPresets, type TextPreset } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE, textPresets, type TextPreset } from '@/typography';
 
 import { Icon } from './Icon';
 import { Row } from './layout';
@@ -30,7 +30,7 @@ export function ListItem({
         {marker === 'cross' && <Icon name="close" color="accident" />}
         {typeof marker === 'number' && (
           <View style={styles.stepNumber}>
-            <Text preset="smallBold" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text preset="smallBold" color="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {marker}
             </Text>
           </View>

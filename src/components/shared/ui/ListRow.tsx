@@ -60,7 +60,15 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    // A labeled row is spoken as one element. Any other leaves its controls reachable.
+    const label = accessibilityProps['aria-label'];
+    return (
+      <View accessible={label !== undefined} role="group" aria-label={label} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Pressable
       role="button"

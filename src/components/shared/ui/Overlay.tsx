@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/context/ThemeProvider';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -14,13 +15,14 @@ export interface OverlayProps extends PropsWithChildren {
 export function Overlay({ title, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalizer();
+  const reducesMotion = useReducedMotion();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={reducesMotion ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '@/context/ThemeProvider';
 import { radii, spacing } from '@/theme';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/typography';
 
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               preset={isSelected ? 'bodyBold' : 'body'}
               color={isSelected ? 'text' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               isCentered
             >
               {option.label}

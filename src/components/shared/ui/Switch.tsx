@@ -12,7 +12,7 @@ interface SwitchProps {
 
 export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const { colors } = useTheme();
-  // A native switch jumps back unless its value changes at once, before the write has finished.
+  // A native switch reverts to `value` on the next render, which precedes the end of the write.
   const [displayedValue, setDisplayedValue] = useOptimistic(value);
   const [, startTransition] = useTransition();
 

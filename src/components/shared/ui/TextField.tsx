@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { exceedsLength } from '@/lib/text';
-import { MAX_BAR_FONT_SCALE } from '@/typography';
+import { MAX_COMPACT_FONT_SCALE } from '@/typography';
 
 import { Field, FieldError } from './Field';
 import { Text } from './Text';
@@ -19,7 +19,7 @@ export function LengthCounter({ value, maxLength }: LengthProps): ReactElement {
     <Text
       preset="caption"
       color={exceedsLength(value, maxLength) ? 'danger' : 'textMuted'}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {`${value.trim().length}/${maxLength}`}
     </Text>
