@@ -22,7 +22,7 @@ export interface DevSettings {
   notificationPermission: PermissionStatus | null;
 }
 
-/** What the dev panel and the browser tests control. It survives a reload. */
+/** What the dev panel and the browser tests control. It persists across a reload. */
 export const devSettings = createStore(
   persist<DevSettings>(
     () => ({

@@ -11,7 +11,7 @@ declare global {
   interface Window {
     pipitDev: {
       loadSampleFamily: (family: SampleFamilyId | SampleFamily) => Promise<void>;
-      updateSettings: (changes: Partial<DevSettings>) => void;
+      updateDevSettings: (changes: Partial<DevSettings>) => void;
       navigate: (path: string) => void;
     };
   }
@@ -29,7 +29,7 @@ export function AutomationBridge(): null {
           clock,
           typeof family === 'string' ? SAMPLE_FAMILIES[family] : family,
         ),
-      updateSettings: (changes) => void devSettings.setState(changes),
+      updateDevSettings: (changes) => void devSettings.setState(changes),
       navigate: (path) => router.navigate(path),
     };
   }, [stores, clock]);

@@ -18,7 +18,7 @@ const CLOCK_STEPS = [
   { label: '+1 day', minuteCount: MINUTES_PER_DAY },
 ];
 
-function moveClock(minuteCount: number): void {
+function shiftClock(minuteCount: number): void {
   devSettings.setState(({ clockOffsetMs }) => ({
     clockOffsetMs: clockOffsetMs + minuteCount * MINUTE_MS,
   }));
@@ -32,7 +32,7 @@ export function ClockControls(): ReactElement {
       <Text>{`${formatDate(now.localDate, 'long')}, ${formatTime(now.localTime)}`}</Text>
       <Row wraps gap="xs">
         {CLOCK_STEPS.map(({ label, minuteCount }) => (
-          <Chip key={label} label={label} onPress={() => moveClock(minuteCount)} />
+          <Chip key={label} label={label} onPress={() => shiftClock(minuteCount)} />
         ))}
         <Chip label="Real time" onPress={() => devSettings.setState({ clockOffsetMs: 0 })} />
       </Row>

@@ -40,7 +40,7 @@ async function openCoach(app: AppDriver, settings?: Partial<DevSettings>): Promi
   await app.openTab('coach');
 }
 
-async function askCoach(app: AppDriver, settings?: Partial<DevSettings>): Promise<void> {
+async function sendStarterQuestion(app: AppDriver, settings?: Partial<DevSettings>): Promise<void> {
   await openCoach(app, settings);
   await app.pressButton(app.t('coach.starters.refusal'));
 }
@@ -63,19 +63,19 @@ export const COACH_STATES: StateCatalogue = {
     await app.waitForHeading(t('coach.introduction'));
   },
   'coach-sending': async (app, t) => {
-    await askCoach(app, { coachMode: 'delay' });
+    await sendStarterQuestion(app, { coachMode: 'delay' });
     await app.waitForText(t('coach.sending'));
   },
   'coach-reply': async (app) => {
-    await askCoach(app);
+    await sendStarterQuestion(app);
     await waitForReply(app);
   },
   'coach-failed': async (app, t) => {
-    await askCoach(app, { coachMode: 'serverError' });
+    await sendStarterQuestion(app, { coachMode: 'serverError' });
     await app.waitForText(t('coach.failed'));
   },
   'coach-rate-limited': async (app, t) => {
-    await askCoach(app, { coachMode: 'rateLimit' });
+    await sendStarterQuestion(app, { coachMode: 'rateLimit' });
     await app.waitForText(t('coach.rateLimited'));
   },
   'coach-message-too-long': async (app, t) => {
@@ -84,7 +84,7 @@ export const COACH_STATES: StateCatalogue = {
     await app.waitForText(t('common.tooLong', { maxLength: MAX_MESSAGE_LENGTH }));
   },
   'coach-new-conversation-dialog': async (app, t) => {
-    await askCoach(app);
+    await sendStarterQuestion(app);
     await waitForReply(app);
     await app.pressButton(t('coach.newConversation.button'));
     await app.waitForDialog(t('coach.newConversation.title'));
@@ -99,9 +99,9 @@ export const COACH_STATES: StateCatalogue = {
     await app.waitForText(t('coach.offline'));
   },
   'coach-offline-with-messages': async (app, t) => {
-    await askCoach(app);
+    await sendStarterQuestion(app);
     await waitForReply(app);
-    await app.updateSettings({ isOffline: true });
+    await app.updateDevSettings({ isOffline: true });
     await app.waitForText(t('coach.offline'));
   },
   'coach-unconfigured': async (app, t) => {

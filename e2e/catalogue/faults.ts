@@ -26,13 +26,13 @@ export const FAULT_STATES: StateCatalogue = {
   },
   'error-save': async (app, t) => {
     await app.launchWithFamily('new');
-    await app.updateSettings({ fault: 'database' });
+    await app.updateDevSettings({ fault: 'database' });
     await app.pressButton(t('quickLog.buttons.pee'));
     await app.waitForText(t('errors.save.title'));
   },
   'error-load': async (app, t) => {
     await app.launchWithFamily('new');
-    await app.updateSettings({ fault: 'database' });
+    await app.updateDevSettings({ fault: 'database' });
     await app.openTab('log');
     await app.waitForHeading(t('errors.load.title'));
   },

@@ -59,7 +59,7 @@ export const PREVIEW_STATES: StateCatalogue = {
   },
   'preview-reminder': async (app, t) => {
     await app.launchWithFamily('midProgram');
-    await app.updateSettings({ clockOffsetMs: NEXT_WAKE_UP_TIME - Date.now() });
+    await app.updateDevSettings({ clockOffsetMs: NEXT_WAKE_UP_TIME - Date.now() });
     await app.waitForText(t('reminders.body', { moment: t('moments.presets.wake') }));
   },
 };

@@ -55,8 +55,8 @@ export class AppDriver {
     await this.getButton(this.t('quickLog.more')).waitFor();
   }
 
-  async updateSettings(changes: Partial<DevSettings>): Promise<void> {
-    await this.page.evaluate((settings) => window.pipitDev.updateSettings(settings), changes);
+  async updateDevSettings(changes: Partial<DevSettings>): Promise<void> {
+    await this.page.evaluate((settings) => window.pipitDev.updateDevSettings(settings), changes);
   }
 
   /** Opens `path` as a deep link does. */

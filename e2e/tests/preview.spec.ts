@@ -73,7 +73,7 @@ test('a reminder that the prompt allowed shows a banner that opens Today', async
   await app.pressButton(app.t('setup.finish'));
   await app.openTab('scripts');
 
-  await app.updateSettings({ clockOffsetMs: NEXT_WAKE_UP_TIME - Date.now() });
+  await app.updateDevSettings({ clockOffsetMs: NEXT_WAKE_UP_TIME - Date.now() });
   await app.page.getByText(app.t('reminders.body', { moment })).click();
 
   await expect(app.getTab('today')).toHaveAttribute('aria-selected', 'true');

@@ -13,7 +13,7 @@ beforeEach(async () => {
   await database.open();
 });
 
-function writeThenFail() {
+function runFailingWrite() {
   return database.write(async (connection) => {
     await insertFavorite(connection, 'regression', 2);
     await flushPromises();
@@ -24,7 +24,7 @@ function writeThenFail() {
 test('a failed write rolls back only itself among overlapping writes', async () => {
   const results = await Promise.allSettled([
     database.write((connection) => insertFavorite(connection, 'accidents', 1)),
-    writeThenFail(),
+    runFailingWrite(),
     database.write((connection) => insertFavorite(connection, 'outings', 3)),
   ]);
 
@@ -33,7 +33,7 @@ test('a failed write rolls back only itself among overlapping writes', async () 
 });
 
 test('a read that overlaps a write sees no uncommitted row', async () => {
-  const write = writeThenFail().catch(() => undefined);
+  const write = runFailingWrite().catch(() => undefined);
   await flushPromises();
 
   const favoriteIds = await database.read(listFavoriteIds);

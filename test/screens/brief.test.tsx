@@ -69,7 +69,7 @@ test('silent moments are listed too, in order of time', async () => {
 });
 
 describe('note', () => {
-  test('survives a restart', async () => {
+  test('persists across a restart', async () => {
     const phone = await renderAppWithFamily('/brief');
 
     await enterText(NOTE_LABEL, 'We say wee.');

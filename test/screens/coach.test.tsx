@@ -9,7 +9,7 @@ import {
   getControl,
   getHeading,
   pressControl,
-  pressRapidly,
+  pressControlsConcurrently,
   relaunchApp,
   renderAppWithFamily,
   runAndFlush,
@@ -117,7 +117,7 @@ describe('sending', () => {
     await openCoach();
     await enterText(INPUT_LABEL, QUESTION);
 
-    await pressRapidly('Send', 'Send');
+    await pressControlsConcurrently('Send', 'Send');
 
     expect(send).toHaveBeenCalledTimes(1);
     expect(screen.getAllByText(QUESTION)).toHaveLength(1);

@@ -8,7 +8,7 @@ import {
   getHeading,
   pickDateTime,
   pressControl,
-  pressRapidly,
+  pressControlsConcurrently,
   renderApp,
   renderAppWithFamily,
   runAndFlush,
@@ -33,7 +33,7 @@ async function openNewEvent() {
 
 async function openSavedPee(localDate = '2027-01-10') {
   const phone = await createFamilyPhone({ now: '2027-01-10 15:00' });
-  await phone.logEventsAt(`${localDate} 09:00`, ['pee']);
+  await phone.insertEventsAt(`${localDate} 09:00`, ['pee']);
   await renderApp(phone, '/log');
   await pressControl('Pee, 9:00 AM, Home');
   return phone;
@@ -132,7 +132,7 @@ describe('add', () => {
   test('saves one event on a double tap', async () => {
     await openNewEvent();
 
-    await pressRapidly('Save', 'Save');
+    await pressControlsConcurrently('Save', 'Save');
 
     expect(listEventLabels()).toEqual(['Pee, 3:00 PM, Home']);
   });

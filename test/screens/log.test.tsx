@@ -26,10 +26,10 @@ const EVENT_READ_PATTERN = /^\s*SELECT.*FROM events/s;
 describe('timeline', () => {
   test('groups events by date, newest first', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-10 14:00', ['poop']);
-    await phone.logEventsAt('2027-01-07 09:00', ['dry_check']);
-    await phone.logEventsAt('2027-01-09 23:30', ['night_wet']);
-    await phone.logEventsAt('2027-01-10 00:15', ['pee']);
+    await phone.insertEventsAt('2027-01-10 14:00', ['poop']);
+    await phone.insertEventsAt('2027-01-07 09:00', ['dry_check']);
+    await phone.insertEventsAt('2027-01-09 23:30', ['night_wet']);
+    await phone.insertEventsAt('2027-01-10 00:15', ['pee']);
 
     await renderApp(phone, '/log');
 
@@ -44,7 +44,12 @@ describe('timeline', () => {
 
   test('shows a date’s success rate', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-10 09:00', ['pee', 'poop', 'accident_pee', 'sit_no_result']);
+    await phone.insertEventsAt('2027-01-10 09:00', [
+      'pee',
+      'poop',
+      'accident_pee',
+      'sit_no_result',
+    ]);
 
     await renderApp(phone, '/log');
 
@@ -53,7 +58,7 @@ describe('timeline', () => {
 
   test('shows "—" for a date with no success and no accident', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-10 09:00', ['sit_no_result']);
+    await phone.insertEventsAt('2027-01-10 09:00', ['sit_no_result']);
 
     await renderApp(phone, '/log');
 
@@ -62,7 +67,7 @@ describe('timeline', () => {
 
   test('follows a change to the phone’s 24-hour setting on foreground', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-10 14:05', ['pee']);
+    await phone.insertEventsAt('2027-01-10 14:05', ['pee']);
     await renderApp(phone, '/log');
 
     phone.deviceSettings.uses24HourClock = true;
@@ -112,8 +117,8 @@ describe('timeline', () => {
 describe('timeline with 100 events on one date', () => {
   beforeEach(async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-10 08:00', Array(25).fill('accident_pee'));
-    await phone.logEventsAt('2027-01-10 09:00', Array(75).fill('pee'));
+    await phone.insertEventsAt('2027-01-10 08:00', Array(25).fill('accident_pee'));
+    await phone.insertEventsAt('2027-01-10 09:00', Array(75).fill('pee'));
     await renderApp(phone, '/log');
   });
 
@@ -153,7 +158,7 @@ describe('Weekly', () => {
   async function openWeeklyWithAccidentPattern() {
     const phone = await createFamilyPhone();
     for (const wallClock of ['2027-01-07 10:05', '2027-01-08 10:20', '2027-01-09 10:50']) {
-      await phone.logEventsAt(wallClock, ['accident_pee']);
+      await phone.insertEventsAt(wallClock, ['accident_pee']);
     }
     await openWeekly(phone);
     return phone;
@@ -161,7 +166,7 @@ describe('Weekly', () => {
 
   test('shows an empty state when the last 7 dates have no events', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-03 23:59', ['pee']);
+    await phone.insertEventsAt('2027-01-03 23:59', ['pee']);
 
     await openWeekly(phone);
 
@@ -170,9 +175,9 @@ describe('Weekly', () => {
 
   test('speaks each date of the chart, and distinguishes nothing logged from zero', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-04 09:00', ['pee', 'accident_pee', 'accident_poop']);
-    await phone.logEventsAt('2027-01-08 09:00', ['sit_no_result']);
-    await phone.logEventsAt('2027-01-10 09:00', ['pee', 'poop', 'accident_pee']);
+    await phone.insertEventsAt('2027-01-04 09:00', ['pee', 'accident_pee', 'accident_poop']);
+    await phone.insertEventsAt('2027-01-08 09:00', ['sit_no_result']);
+    await phone.insertEventsAt('2027-01-10 09:00', ['pee', 'poop', 'accident_pee']);
 
     await openWeekly(phone);
 
@@ -189,8 +194,8 @@ describe('Weekly', () => {
 
   test('shows the pooled success rate', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-09 09:00', ['pee']);
-    await phone.logEventsAt('2027-01-10 09:00', ['pee', ...Array(8).fill('accident_pee')]);
+    await phone.insertEventsAt('2027-01-09 09:00', ['pee']);
+    await phone.insertEventsAt('2027-01-10 09:00', ['pee', ...Array(8).fill('accident_pee')]);
 
     await openWeekly(phone);
 
@@ -199,8 +204,8 @@ describe('Weekly', () => {
 
   test('counts dry nights, which have no success rate', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-09 06:30', ['night_dry']);
-    await phone.logEventsAt('2027-01-10 06:30', ['night_dry']);
+    await phone.insertEventsAt('2027-01-09 06:30', ['night_dry']);
+    await phone.insertEventsAt('2027-01-10 06:30', ['night_dry']);
 
     await openWeekly(phone);
 
@@ -210,8 +215,8 @@ describe('Weekly', () => {
 
   test('shows the last poop, also one in a diaper', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-08 09:00', ['poop']);
-    await phone.logEventsAt('2027-01-09 17:45', ['diaper_poop']);
+    await phone.insertEventsAt('2027-01-08 09:00', ['poop']);
+    await phone.insertEventsAt('2027-01-09 17:45', ['diaper_poop']);
 
     await openWeekly(phone);
 
@@ -245,7 +250,7 @@ describe('Weekly', () => {
     await pressControl('Before going out');
     await pressControl('Save');
 
-    expect(phone.reminders.getFiringAt('09:50')).toHaveLength(1);
+    expect(phone.reminders.listRemindersDueAt('09:50')).toHaveLength(1);
     expect(getControl('Weekly', 'radio')).toBeChecked();
     expect(screen.queryByText('A pattern in your log')).toBeNull();
   });
@@ -266,8 +271,8 @@ describe('summary for the pediatrician', () => {
 
   beforeEach(async () => {
     phone = await createFamilyPhone({ now: '2027-01-10 15:00' });
-    await phone.logEventsAt('2027-01-05 08:00', ['diaper_poop']);
-    await phone.logEventsAt('2027-01-10 07:00', ['night_dry', 'pee', 'pee', 'accident_pee']);
+    await phone.insertEventsAt('2027-01-05 08:00', ['diaper_poop']);
+    await phone.insertEventsAt('2027-01-10 07:00', ['night_dry', 'pee', 'pee', 'accident_pee']);
     await phone.actions.addPastEvent({
       type: 'poop',
       localDate: '2027-01-09',
@@ -286,7 +291,7 @@ describe('summary for the pediatrician', () => {
     expect(screen.getAllByText('Nothing logged')).toHaveLength(11);
   });
 
-  test('gives the time since the last poop', () => {
+  test('shows the time since the last poop', () => {
     expect(
       screen.getByText('Time since the last logged poop: 1 day and 5 hours (Jan 9, 10:00 AM).'),
     ).toBeOnTheScreen();

@@ -178,7 +178,7 @@ describe('custom moments', () => {
 });
 
 describe('permission', () => {
-  async function openWithSilentMoment() {
+  async function openMomentsWithDeniedPermission() {
     const phone = await openMoments();
     phone.reminders.setPromptAnswer('denied');
     await setSwitch('Before bath', true);
@@ -208,7 +208,7 @@ describe('permission', () => {
   });
 
   test('the denied banner links to the system settings', async () => {
-    const phone = await openWithSilentMoment();
+    const phone = await openMomentsWithDeniedPermission();
 
     await pressControl('Open settings');
 
@@ -216,14 +216,14 @@ describe('permission', () => {
   });
 
   test('granting it in the system settings clears the banner and schedules on return', async () => {
-    const phone = await openWithSilentMoment();
+    const phone = await openMomentsWithDeniedPermission();
 
     phone.reminders.setSystemPermission('granted');
     await runAndFlush(phone.emitForeground);
 
     expect(screen.queryByText(DENIED_MESSAGE)).toBeNull();
     expect(screen.queryByText('Silent')).toBeNull();
-    expect(phone.reminders.getFiringAt('18:30')).toHaveLength(1);
+    expect(phone.reminders.listRemindersDueAt('18:30')).toHaveLength(1);
   });
 
   test('revoking it in the system settings shows the banner on return', async () => {
@@ -265,11 +265,11 @@ describe('scheduling failure', () => {
     await pressControl('Try again');
 
     expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
-    expect(phone.reminders.getFiringAt('18:30')).toHaveLength(1);
+    expect(phone.reminders.listRemindersDueAt('18:30')).toHaveLength(1);
   });
 });
 
-test('during a break, a banner says that reminders are off and offers Resume', async () => {
+test('during a pause, a banner says that reminders are off and offers Resume', async () => {
   const phone = await createFamilyPhone();
   await phone.enableMoments('bath');
   await phone.actions.pauseProgram();
@@ -278,7 +278,7 @@ test('during a break, a banner says that reminders are off and offers Resume', a
 
   await pressControl('Resume');
 
-  expect(phone.reminders.getFiringAt('18:30')).toHaveLength(1);
+  expect(phone.reminders.listRemindersDueAt('18:30')).toHaveLength(1);
 });
 
 describe('exact-alarm row', () => {

@@ -7,7 +7,7 @@ import {
   getGroup,
   getHeading,
   pressControl,
-  pressRapidly,
+  pressControlsConcurrently,
   queryControl,
   renderApp,
   renderAppWithFamily,
@@ -23,13 +23,13 @@ import {
 
 async function renderWithDoneDays(dayCount: number, initialUrl = '/') {
   const phone = await createFamilyPhone({ now: '2027-01-10 15:00' });
-  await phone.completeDays(dayCount);
+  await phone.completePastDays(dayCount);
   await renderApp(phone, initialUrl);
   return phone;
 }
 
 describe('Mark day done', () => {
-  test('shows the next day at once and gives 3 stars', async () => {
+  test('shows the next day at once and awards 3 stars', async () => {
     await renderAppWithFamily();
 
     await pressControl('Mark day done');
@@ -42,7 +42,7 @@ describe('Mark day done', () => {
   test('completes one day on a double tap', async () => {
     await renderAppWithFamily();
 
-    await pressRapidly('Mark day done', 'Mark day done');
+    await pressControlsConcurrently('Mark day done', 'Mark day done');
 
     expect(getHeading('Day 2 of 14')).toBeOnTheScreen();
     expect(getControl('Rewards, 3 stars')).toBeOnTheScreen();
@@ -71,10 +71,10 @@ describe('Mark day done', () => {
   });
 });
 
-describe('pace', () => {
+describe('day variant', () => {
   test('five days without opening the app leave Day 4 current', async () => {
     const phone = await createFamilyPhone();
-    await phone.completeDays(3);
+    await phone.completePastDays(3);
 
     phone.clock.setWallClock('2027-01-15 09:00');
     await renderApp(phone);
@@ -90,7 +90,7 @@ describe('pace', () => {
     expect(screen.getByText(getEnglishCard(1, 'slower').focus)).toBeOnTheScreen();
   });
 
-  test('the usual pace restores the standard card, without Repeat', async () => {
+  test('Back to the usual pace restores the standard card, without Repeat', async () => {
     await renderAppWithFamily();
     await pressControl('Go slower');
 
@@ -104,7 +104,7 @@ describe('pace', () => {
     await renderAppWithFamily();
     await pressControl('Go slower');
 
-    await pressRapidly('Repeat this day', 'Repeat this day');
+    await pressControlsConcurrently('Repeat this day', 'Repeat this day');
 
     expect(getHeading('Day 1 of 14')).toBeOnTheScreen();
     expect(screen.getByText('You can mark this day done tomorrow.')).toBeOnTheScreen();
@@ -191,9 +191,9 @@ describe('after Day 14', () => {
 
   test('the summary totals the program and reassures a family that is not there yet', async () => {
     const phone = await createFamilyPhone();
-    await phone.completeDays(14);
-    await phone.logEventsAt('2026-12-28 10:00', ['pee', 'accident_pee', 'accident_poop']);
-    await phone.logEventsAt('2027-01-09 10:00', ['poop', 'accident_pee']);
+    await phone.completePastDays(14);
+    await phone.insertEventsAt('2026-12-28 10:00', ['pee', 'accident_pee', 'accident_poop']);
+    await phone.insertEventsAt('2027-01-09 10:00', ['poop', 'accident_pee']);
     await renderApp(phone);
 
     await pressControl('Program summary');

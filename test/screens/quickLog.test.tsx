@@ -6,7 +6,7 @@ import {
   getControl,
   getGroup,
   pressControl,
-  pressRapidly,
+  pressControlsConcurrently,
   queryControl,
   relaunchApp,
   renderAppWithFamily,
@@ -147,7 +147,7 @@ test('Undo after It was poop removes the accident', async () => {
   expect(listSavedTypes(phone)).toEqual([]);
 });
 
-test('an empty sit is acknowledged and gives no star', async () => {
+test('an empty sit is acknowledged and awards no star', async () => {
   await renderAppWithFamily();
 
   await pressControl('Sat (no result)');
@@ -159,7 +159,7 @@ test('an empty sit is acknowledged and gives no star', async () => {
 test('each of three rapid taps logs one event', async () => {
   await renderAppWithFamily();
 
-  await pressRapidly('Pee', 'Pee', 'Pee');
+  await pressControlsConcurrently('Pee', 'Pee', 'Pee');
 
   expect(getGroup('3 Successes')).toBeOnTheScreen();
   expect(getGroup('3 Stars today')).toBeOnTheScreen();
@@ -167,7 +167,7 @@ test('each of three rapid taps logs one event', async () => {
 
 test('Undo after rapid taps on Pee and Poop removes only the poop', async () => {
   const phone = await renderAppWithFamily();
-  await pressRapidly('Pee', 'Poop');
+  await pressControlsConcurrently('Pee', 'Poop');
 
   await pressControl('Undo');
 
@@ -198,7 +198,7 @@ test('a failed Undo shows an error and keeps the event', async () => {
   expect(getGroup('1 Success')).toBeOnTheScreen();
 });
 
-test('an event and its star survive a restart', async () => {
+test('an event and its star persist across a restart', async () => {
   const phone = await renderAppWithFamily();
   await pressControl('Poop');
 

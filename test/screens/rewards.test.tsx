@@ -7,7 +7,7 @@ import {
   advanceTimers,
   getGroup,
   pressControl,
-  pressRapidly,
+  pressControlsConcurrently,
   renderApp,
   renderAppWithFamily,
 } from '../support/renderApp';
@@ -32,9 +32,9 @@ describe('Rewards', () => {
   describe('after 2 done days and 3 successes', () => {
     beforeEach(async () => {
       const phone = await createFamilyPhone();
-      await phone.completeDays(2);
-      await phone.logEventsAt('2027-01-09 10:00', ['poop']);
-      await phone.logEventsAt('2027-01-10 10:00', ['pee', 'pee', 'accident_pee']);
+      await phone.completePastDays(2);
+      await phone.insertEventsAt('2027-01-09 10:00', ['poop']);
+      await phone.insertEventsAt('2027-01-10 10:00', ['pee', 'pee', 'accident_pee']);
       await renderApp(phone, '/rewards');
     });
 
@@ -69,7 +69,7 @@ describe('celebration', () => {
 
   test('names both badges that one tap earns', async () => {
     await renderAppWithFamily();
-    await pressRapidly('Pee', 'Pee');
+    await pressControlsConcurrently('Pee', 'Pee');
 
     await pressControl('Poop');
 
@@ -79,7 +79,7 @@ describe('celebration', () => {
 
   test('follows the fifth done day', async () => {
     const phone = await createFamilyPhone();
-    await phone.completeDays(4);
+    await phone.completePastDays(4);
     await renderApp(phone);
 
     await pressControl('Mark day done');
@@ -98,7 +98,7 @@ describe('celebration', () => {
 
   test('does not repeat for a badge from an earlier launch', async () => {
     const phone = await createFamilyPhone();
-    await phone.logEventsAt('2027-01-09 10:00', ['poop']);
+    await phone.insertEventsAt('2027-01-09 10:00', ['poop']);
     await renderApp(phone);
 
     await pressControl('Poop');

@@ -31,7 +31,7 @@ const NAME_LABEL = 'First name or nickname (optional)';
 describe('child profile', () => {
   async function openProfile(doneDayCount = 0) {
     const phone = await createFamilyPhone();
-    await phone.completeDays(doneDayCount);
+    await phone.completePastDays(doneDayCount);
     await renderApp(phone, '/settings');
     await pressControl(/^Mia, 3 years/);
     return phone;
@@ -162,8 +162,8 @@ describe('appearance', () => {
 describe('Reset program', () => {
   beforeEach(async () => {
     const phone = await createFamilyPhone();
-    await phone.completeDays(2);
-    await phone.logEventsAt('2027-01-10 09:00', ['pee']);
+    await phone.completePastDays(2);
+    await phone.insertEventsAt('2027-01-10 09:00', ['pee']);
     await renderApp(phone, '/settings');
     await pressControl('Reset program');
   });

@@ -8,7 +8,7 @@ import {
   getGroup,
   getHeading,
   pressControl,
-  pressRapidly,
+  pressControlsConcurrently,
   queryControl,
   relaunchApp,
   renderApp,
@@ -97,7 +97,7 @@ describe('before a future start', () => {
 describe('date change', () => {
   test('midnight resets today’s tallies and keeps the star total', async () => {
     const phone = await renderAppWithFamily('/', { now: '2027-01-10 23:59' });
-    await pressRapidly('Pee', 'Accident');
+    await pressControlsConcurrently('Pee', 'Accident');
 
     await runAndFlush(() => phone.clock.setWallClock('2027-01-11 00:00'));
 
@@ -161,7 +161,8 @@ describe('next moment', () => {
 describe('no-poop card', () => {
   async function renderWithoutPoop() {
     const phone = await createFamilyPhone();
-    for (const day of ['07', '08', '09']) await phone.logEventsAt(`2027-01-${day} 10:00`, ['pee']);
+    for (const day of ['07', '08', '09'])
+      await phone.insertEventsAt(`2027-01-${day} 10:00`, ['pee']);
     await renderApp(phone);
     expect(getHeading(cards.noPoop.title)).toBeOnTheScreen();
     return phone;
@@ -210,11 +211,11 @@ describe('regression card', () => {
   /** Accidents of 1, 1, 1 and 4 after Day 7, with one `successType` on each earlier date. */
   async function renderWithRegression(successType = 'poop') {
     const phone = await createFamilyPhone();
-    await phone.completeDays(7);
+    await phone.completePastDays(7);
     for (const day of ['07', '08', '09']) {
-      await phone.logEventsAt(`2027-01-${day} 10:00`, ['accident_pee', successType]);
+      await phone.insertEventsAt(`2027-01-${day} 10:00`, ['accident_pee', successType]);
     }
-    await phone.logEventsAt('2027-01-10 10:00', Array(4).fill('accident_pee'));
+    await phone.insertEventsAt('2027-01-10 10:00', Array(4).fill('accident_pee'));
     await renderApp(phone);
     return phone;
   }
@@ -248,10 +249,10 @@ describe('regression card', () => {
   });
 });
 
-describe('break', () => {
-  async function renderOnBreak() {
+describe('pause', () => {
+  async function renderPausedProgram() {
     const phone = await createFamilyPhone();
-    await phone.completeDays(2);
+    await phone.completePastDays(2);
     await phone.enableMoments('bath');
     await renderApp(phone);
     await pressControl('Take a break');
@@ -260,7 +261,7 @@ describe('break', () => {
   }
 
   test('replaces the day card and cancels the reminders', async () => {
-    const phone = await renderOnBreak();
+    const phone = await renderPausedProgram();
 
     expect(getHeading(cards.paused.title)).toBeOnTheScreen();
     expect(queryControl('Mark day done')).toBeNull();
@@ -277,7 +278,7 @@ describe('break', () => {
   });
 
   test('leaves logging available', async () => {
-    await renderOnBreak();
+    await renderPausedProgram();
 
     await pressControl('Pee');
 
@@ -285,12 +286,12 @@ describe('break', () => {
   });
 
   test('Resume after a restart restores the day and the reminders', async () => {
-    const phone = await renderOnBreak();
+    const phone = await renderPausedProgram();
     await relaunchApp(phone);
 
     await pressControl('Resume');
 
     expect(getHeading('Day 3 of 14')).toBeOnTheScreen();
-    expect(phone.reminders.getFiringAt('18:30')).toHaveLength(1);
+    expect(phone.reminders.listRemindersDueAt('18:30')).toHaveLength(1);
   });
 });

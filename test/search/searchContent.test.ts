@@ -4,7 +4,7 @@ import { getContent } from '@/data/content';
 import { searchContent } from '@/data/search';
 import { LANGUAGES } from '@/lib/language';
 
-function searchIds(language, query) {
+function listResultIds(language, query) {
   return searchContent(language, query).map((result) => result.id);
 }
 
@@ -28,7 +28,7 @@ describe.each(LANGUAGES)('searchContent in %s', (language) => {
 
   test('returns at most five distinct results for any text', () => {
     const property = fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (query) => {
-      const ids = searchIds(language, query);
+      const ids = listResultIds(language, query);
       return ids.length <= 5 && new Set(ids).size === ids.length;
     });
 
@@ -63,22 +63,22 @@ describe('searchContent', () => {
     ['anger', 'es', 'estoy furiosa', 'temper'],
     ['anger', 'fr', 'je vais craquer', 'temper'],
     ['anger', 'nl', 'ik ben zo boos', 'temper'],
-  ])('understands %s (%s: "%s")', (_kind, language, query, expectedId) => {
-    expect(searchIds(language, query)[0]).toBe(expectedId);
+  ])('ranks the expected result first for %s (%s: "%s")', (_kind, language, query, expectedId) => {
+    expect(listResultIds(language, query)[0]).toBe(expectedId);
   });
 
   test('reads only the first 1,000 characters of a 20,000-character query', () => {
     const query = `${'no pee hurts poop '.repeat(1111)}autism`;
 
-    expect(searchIds('en', query)).toEqual(searchIds('en', query.slice(0, 1000)));
+    expect(listResultIds('en', query)).toEqual(listResultIds('en', query.slice(0, 1000)));
   });
 
   test('finds a guide by a word of its body', () => {
-    expect(searchIds('en', 'earshot')).toContain('temper');
+    expect(listResultIds('en', 'earshot')).toContain('temper');
   });
 
   test('keeps the best script in the top three when several guides match', () => {
-    const ids = searchIds('en', 'autistic constipated daycare stickers');
+    const ids = listResultIds('en', 'autistic constipated daycare stickers');
 
     expect(ids.slice(0, 3)).toContain('fear_of_pooping');
   });

@@ -9,13 +9,13 @@ const REQUIRED_VARIABLES = {
   PORT: '8787',
 };
 
-function parseWith(overrides) {
+function parseConfigWithOverrides(overrides) {
   return parseConfig({ ...REQUIRED_VARIABLES, ...overrides });
 }
 
 describe('parseConfig', () => {
   test('applies the defaults', () => {
-    expect(parseWith({})).toMatchObject({
+    expect(parseConfigWithOverrides({})).toMatchObject({
       HOST: '127.0.0.1',
       CLIENT_REQUESTS_PER_MINUTE: 20,
       CLIENT_REQUESTS_PER_DAY: 200,
@@ -27,11 +27,13 @@ describe('parseConfig', () => {
   });
 
   test.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is missing', (name) => {
-    expect(() => parseWith({ [name]: undefined })).toThrow(`${name}: must be set`);
+    expect(() => parseConfigWithOverrides({ [name]: undefined })).toThrow(`${name}: must be set`);
   });
 
   test('treats a blank variable as missing', () => {
-    expect(() => parseWith({ COACH_MODEL_NAME: ' ' })).toThrow('COACH_MODEL_NAME: must be set');
+    expect(() => parseConfigWithOverrides({ COACH_MODEL_NAME: ' ' })).toThrow(
+      'COACH_MODEL_NAME: must be set',
+    );
   });
 
   test.each([
@@ -44,21 +46,25 @@ describe('parseConfig', () => {
     ['COACH_MODEL_TIMEOUT_MS', '30000'],
     ['COACH_MAX_OUTPUT_TOKENS_FIELD', 'limit'],
   ])('rejects %s=%s', (name, value) => {
-    expect(() => parseWith({ [name]: value })).toThrow(name);
+    expect(() => parseConfigWithOverrides({ [name]: value })).toThrow(name);
   });
 
   test('requires TRUSTED_PROXY_COUNT in production', () => {
-    expect(() => parseWith({ NODE_ENV: 'production' })).toThrow('TRUSTED_PROXY_COUNT: must be set');
+    expect(() => parseConfigWithOverrides({ NODE_ENV: 'production' })).toThrow(
+      'TRUSTED_PROXY_COUNT: must be set',
+    );
   });
 
   test('accepts an explicit TRUSTED_PROXY_COUNT of 0 in production', () => {
-    const config = parseWith({ NODE_ENV: 'production', TRUSTED_PROXY_COUNT: '0' });
+    const config = parseConfigWithOverrides({ NODE_ENV: 'production', TRUSTED_PROXY_COUNT: '0' });
 
     expect(config.TRUSTED_PROXY_COUNT).toBe(0);
   });
 
   test('normalizes ALLOWED_ORIGINS', () => {
-    const config = parseWith({ ALLOWED_ORIGINS: 'http://localhost:8081/, https://App.test' });
+    const config = parseConfigWithOverrides({
+      ALLOWED_ORIGINS: 'http://localhost:8081/, https://App.test',
+    });
 
     expect(config.ALLOWED_ORIGINS).toEqual(['http://localhost:8081', 'https://app.test']);
   });
@@ -67,5 +73,7 @@ describe('parseConfig', () => {
 test.each(['.env.example', 'docs/coach-server.md'])('%s lists every variable', (path) => {
   const text = readFileSync(path, 'utf8');
 
-  expect(Object.keys(parseWith({})).filter((name) => !text.includes(name))).toEqual([]);
+  expect(Object.keys(parseConfigWithOverrides({})).filter((name) => !text.includes(name))).toEqual(
+    [],
+  );
 });

@@ -26,7 +26,7 @@ async function startProcess(environment) {
   return { server, exit, pendingModelResponse: modelResponse.promise };
 }
 
-async function startWithRequestInFlight(environment) {
+async function startServerWithPendingRequest(environment) {
   const { server, exit, pendingModelResponse } = await startProcess(environment);
   const url = await waitForServerUrl(server);
   const reply = createCoachClient(url)
@@ -52,7 +52,7 @@ describe('server process', () => {
   });
 
   test('finishes a request in flight after SIGTERM, then exits with code 0', async () => {
-    const { server, exit, reply, modelResponse } = await startWithRequestInFlight();
+    const { server, exit, reply, modelResponse } = await startServerWithPendingRequest();
 
     await sendSigterm(server);
     sendCompletion(modelResponse, MODEL_REPLY);
@@ -62,7 +62,7 @@ describe('server process', () => {
   });
 
   test('refuses new connections after SIGTERM', async () => {
-    const { server, url } = await startWithRequestInFlight();
+    const { server, url } = await startServerWithPendingRequest();
 
     await sendSigterm(server);
 
@@ -70,7 +70,9 @@ describe('server process', () => {
   });
 
   test('logs an upstream status without the key, the message or the error body', async () => {
-    const { server, exit, modelResponse } = await startWithRequestInFlight({ OPENAI_LOG: 'debug' });
+    const { server, exit, modelResponse } = await startServerWithPendingRequest({
+      OPENAI_LOG: 'debug',
+    });
 
     modelResponse.writeHead(401).end('Incorrect key fake-api-key');
     await sendSigterm(server);

@@ -21,7 +21,7 @@ async function collectStatuses(environment, forwardedForValues) {
 }
 
 describe.each(LIMITS)('%s', (name, windowSeconds) => {
-  async function startAtLimit() {
+  async function startServerAtLimit() {
     setElapsedSeconds(0);
     const server = await startTestServer({ environment: { [name]: '1' } });
     await server.postCoach();
@@ -29,7 +29,7 @@ describe.each(LIMITS)('%s', (name, windowSeconds) => {
   }
 
   test('responds 429 with the rest of the window in Retry-After', async () => {
-    const { postCoach } = await startAtLimit();
+    const { postCoach } = await startServerAtLimit();
     setElapsedSeconds(10);
 
     const response = await postCoach();
@@ -39,7 +39,7 @@ describe.each(LIMITS)('%s', (name, windowSeconds) => {
   });
 
   test('resets when the window ends', async () => {
-    const { postCoach } = await startAtLimit();
+    const { postCoach } = await startServerAtLimit();
     setElapsedSeconds(windowSeconds);
 
     expect((await postCoach()).status).toBe(200);

@@ -31,7 +31,7 @@ describe('completeProgramDay', () => {
     expect(app.getDay(2).earliestCompletionDate).toBe('2027-01-11');
   });
 
-  test('completes one day and gives 3 stars on a double tap', async () => {
+  test('completes one day and awards 3 stars on a double tap', async () => {
     const app = await createTestApp();
 
     const results = await Promise.all([
@@ -63,7 +63,7 @@ describe('completeProgramDay', () => {
     expect(app.getDay(2).status).toBe('current');
   });
 
-  test('gives no stars in Maintenance', async () => {
+  test('awards no stars in Maintenance', async () => {
     const app = await createTestApp();
     await completeDays(app, 14);
 

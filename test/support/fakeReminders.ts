@@ -17,7 +17,7 @@ export interface FakeReminders extends Reminders {
   /** With no subscriber, the tap goes to the next one, like the tap that launches the app. */
   emitTap(): void;
   /** Returns the notifications shown at `time`: none without permission. */
-  getFiringAt(time: LocalTime): ScheduledReminder[];
+  listRemindersDueAt(time: LocalTime): ScheduledReminder[];
 }
 
 export function createFakeReminders(): FakeReminders {
@@ -103,7 +103,7 @@ export function createFakeReminders(): FakeReminders {
       hasPendingTap = tapListeners.size === 0;
       tapListeners.forEach((listener) => listener());
     },
-    getFiringAt(time) {
+    listRemindersDueAt(time) {
       if (permission !== 'granted') return [];
       return [...scheduledById.values()].filter((reminder) => reminder.time === time);
     },

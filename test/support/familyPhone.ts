@@ -16,7 +16,7 @@ export async function createFamilyPhone({ profile, ...options }: FamilyPhoneOpti
   const phone = createTestPhone(options);
   const { actions, records } = await setUpFamily(phone, profile);
 
-  async function runAt(wallClock: string, action: () => Promise<{ ok: boolean }>) {
+  async function runActionAt(wallClock: string, action: () => Promise<{ ok: boolean }>) {
     const { at } = phone.clock.getNow();
     phone.clock.setWallClock(wallClock);
     expect(await action()).toMatchObject({ ok: true });
@@ -26,17 +26,17 @@ export async function createFamilyPhone({ profile, ...options }: FamilyPhoneOpti
   return {
     ...phone,
     actions,
-    async logEventsAt(wallClock: string, types: EventType[]) {
-      for (const type of types) await runAt(wallClock, () => actions.logEvent(type));
+    async insertEventsAt(wallClock: string, types: EventType[]) {
+      for (const type of types) await runActionAt(wallClock, () => actions.logEvent(type));
     },
     /** Completes one program day on each of the `dayCount` dates before today. */
-    async completeDays(dayCount: number) {
+    async completePastDays(dayCount: number) {
       const startDate = shiftDate(phone.clock.getNow().localDate, -dayCount);
-      await runAt(`${startDate} 08:00`, () =>
+      await runActionAt(`${startDate} 08:00`, () =>
         actions.saveChildProfile({ ...records.state.getState().child, startDate }),
       );
       for (let offset = 0; offset < dayCount; offset += 1) {
-        await runAt(`${shiftDate(startDate, offset)} 20:00`, actions.completeProgramDay);
+        await runActionAt(`${shiftDate(startDate, offset)} 20:00`, actions.completeProgramDay);
       }
     },
     async enableMoments(...presets: MomentPreset[]) {

@@ -74,7 +74,7 @@ export async function pressControl(name: Name, role = 'button') {
 }
 
 /** Presses each button in turn, before any write that a press starts has finished. */
-export async function pressRapidly(...names: Name[]) {
+export async function pressControlsConcurrently(...names: Name[]) {
   const controls = names.map((name) => getControl(name));
   await runAndFlush(() => controls.forEach((control) => fireEvent.press(control)));
 }

@@ -26,7 +26,7 @@ test('acceptance check 7: Before bath notifies at 18:30 and at no other time', a
   await pickDateTime(phone, 'Before bath', '18:30');
   await setSwitch('Before bath', true);
 
-  expect(phone.reminders.getFiringAt('18:30')).toMatchObject([
+  expect(phone.reminders.listRemindersDueAt('18:30')).toMatchObject([
     { body: 'Before bath: time for a calm sit.' },
   ]);
   expect(await phone.reminders.listScheduled()).toHaveLength(1);
