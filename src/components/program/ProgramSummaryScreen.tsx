@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/errors/NotFoundScreen';
 import { getContentLink } from '@/components/shared/contentLinks';
 import { LoadFailure } from '@/components/shared/LoadFailure';
+import { TallyStrip } from '@/components/shared/TallyStrip';
 import {
   Card,
   Column,
@@ -15,7 +16,6 @@ import {
   Row,
   Screen,
   Section,
-  StatStrip,
   Text,
 } from '@/components/shared/ui';
 import type { ProgramTotals } from '@/db/reports';
@@ -31,7 +31,7 @@ function ProgramSummary({ totals }: { totals: ProgramTotals }): ReactElement {
   const { t, content, formatDate } = useLocalizer();
   const hasLargeText = useHasLargeText();
   const starCount = useRecords(({ stars }) => stars.total);
-  const { successCount, accidentCount, startDate, endDate } = totals;
+  const { startDate, endDate } = totals;
   return (
     <>
       <Card isFlush>
@@ -53,21 +53,7 @@ function ProgramSummary({ totals }: { totals: ProgramTotals }): ReactElement {
           <Text color="onHero">{t('programSummary.body')}</Text>
         </HeroPanel>
       </Card>
-      <StatStrip
-        stats={[
-          {
-            tone: 'primary',
-            value: successCount,
-            label: t('stats.successes', { count: successCount }),
-          },
-          {
-            tone: 'accident',
-            value: accidentCount,
-            label: t('stats.accidents', { count: accidentCount }),
-          },
-          { tone: 'star', value: starCount, label: t('stats.starsInAll', { count: starCount }) },
-        ]}
-      />
+      <TallyStrip tally={totals} starCount={starCount} starLabelKey="starsInAll" />
       <Card>
         <Section title={t('programSummary.nextTitle')}>
           {NEXT_STEP_IDS.map((id) => (
