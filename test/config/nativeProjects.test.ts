@@ -3,13 +3,14 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { LANGUAGES } from '@/lib/language';
+
 import appConfig from '../../app.json';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCES_PATH = 'android/app/src/main/res';
 const INFO_PLIST_PATH = 'ios/Pipit/Info.plist';
-const EXPECTED_LOCALES = ['en', 'es', 'fr', 'nl'];
 const PREBUILD_TIMEOUT_MS = 120_000;
 
 let projectDirectory: string;
@@ -126,7 +127,7 @@ describe('the generated Android project', () => {
   test('lists the supported locales', () => {
     const localeConfig = readProjectFile(`${RESOURCES_PATH}/xml/locales_config.xml`);
 
-    expect(findCaptures(localeConfig, /android:name="([^"]+)"/g)).toEqual(EXPECTED_LOCALES);
+    expect(findCaptures(localeConfig, /android:name="([^"]+)"/g)).toEqual(LANGUAGES);
   });
 
   test.each([
@@ -177,7 +178,7 @@ describe('the generated iOS project', () => {
 
   test.each([
     ['CFBundleDisplayName', ['Pipit']],
-    ['CFBundleLocalizations', EXPECTED_LOCALES],
+    ['CFBundleLocalizations', LANGUAGES],
     ['CFBundleURLSchemes', ['pipit', 'app.pipit.coach']],
     ['UIUserInterfaceStyle', ['Automatic']],
     [

@@ -1,21 +1,10 @@
-import { buildBriefDocument } from '@/i18n/briefDocument';
 import { getScript, SCRIPT_IDS } from '@/lib/content';
 import { formatDocumentText } from '@/lib/document/text';
 import { LANGUAGES } from '@/lib/language';
 
-import { buildLocalizer, buildMoment } from '../support/builders';
+import { buildBrief, buildLocalizer, buildMoment } from '../support/builders';
 
 const localizer = buildLocalizer();
-
-function buildBrief(overrides, briefLocalizer = localizer) {
-  return buildBriefDocument(briefLocalizer, {
-    childName: 'Mia',
-    favoriteIds: [],
-    moments: [],
-    note: '',
-    ...overrides,
-  });
-}
 
 function findSection(brief, key) {
   return brief.sections.find(({ title }) => title === localizer.t(`brief.${key}`));

@@ -1,9 +1,5 @@
 import { buildLocalizer } from '../support/builders';
-
-/** ICU versions differ in which space character precedes AM and PM. */
-function normalizeSpaces(text) {
-  return text.replace(/\s/g, ' ');
-}
+import { normalizeSpaces } from '../support/normalizeSpaces';
 
 describe('formatTime', () => {
   test.each([

@@ -1,30 +1,25 @@
-import { buildBriefDocument } from '@/i18n/briefDocument';
 import { buildHealthSummaryDocument } from '@/i18n/healthSummaryDocument';
 import { formatDocumentHtml } from '@/lib/document/html';
 import { formatDocumentText } from '@/lib/document/text';
 import { summarizeHealth } from '@/lib/healthSummary';
 
-import { buildEvent, buildLocalizer, buildMoment, buildTimestamp } from '../support/builders';
+import {
+  buildBrief,
+  buildEvent,
+  buildLocalizer,
+  buildMoment,
+  buildTimestamp,
+} from '../support/builders';
 
 // The second text has the syntax of i18next, String.replace and HTML entities.
 const TYPED_TEXTS = ['<b>&"*', '{{name}} $t(tabs.log) $& &lt;'];
 const NAMED_ENTITIES = { amp: '&', lt: '<', gt: '>', quot: '"' };
 const localizer = buildLocalizer();
 
-function buildBrief(overrides) {
-  return buildBriefDocument(localizer, {
-    childName: '',
-    favoriteIds: [],
-    moments: [],
-    note: '',
-    ...overrides,
-  });
-}
-
 function buildHealthSummary({ childName = '', note = '' }) {
   const events = [{ ...buildEvent('pee', '2027-01-10 08:00'), note }];
   const summary = summarizeHealth(
-    { events, countsByDate: {}, lastPoop: null },
+    { events, countsByDate: {}, previousPoop: null },
     buildTimestamp('2027-01-10 15:00'),
   );
   return buildHealthSummaryDocument(localizer, summary, {

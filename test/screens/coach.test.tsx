@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { CoachRateLimitError, createCoachClient } from '@/services/coachClient';
 
+import { createDeferred } from '../support/deferred';
 import { failWrites } from '../support/familyPhone';
 import {
   advanceTimers,
@@ -29,9 +30,10 @@ const FAILURE_MESSAGE = 'Couldn’t reach the coach';
 const OFFLINE_MESSAGE = 'The coach needs a connection. Scripts work offline.';
 
 let pendingRequest;
-const send = jest.fn(
-  () => new Promise((resolve, reject) => (pendingRequest = { resolve, reject })),
-);
+const send = jest.fn(() => {
+  pendingRequest = createDeferred();
+  return pendingRequest.promise;
+});
 
 /** Each request stays pending until `resolveRequest` or `rejectRequest`. */
 function openCoach(options?) {

@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { DATABASE_VERSION } from '@/db/migrations';
 
 import { expectConsoleError } from '../support/consoleGuard';
+import { createDeferred } from '../support/deferred';
 import { createFamilyPhone, failStatements } from '../support/familyPhone';
 import {
   enterText,
@@ -65,15 +66,13 @@ describe('database', () => {
 
   test('the splash screen stays, and Welcome does not show, until the database opens', async () => {
     const phone = await createFamilyPhone();
-    let resolveConnection;
-    phone.services.openDatabase.mockReturnValueOnce(
-      new Promise((resolve) => (resolveConnection = resolve)),
-    );
+    const connection = createDeferred();
+    phone.services.openDatabase.mockReturnValueOnce(connection.promise);
 
     await renderApp(phone);
     expect(SplashScreen.hide).not.toHaveBeenCalled();
     expect(queryControl('Get started')).toBeNull();
-    await runAndFlush(() => resolveConnection(phone.database.connection));
+    await runAndFlush(() => connection.resolve(phone.database.connection));
 
     expect(SplashScreen.hide).toHaveBeenCalled();
     expect(getHeading('Mia’s day')).toBeOnTheScreen();

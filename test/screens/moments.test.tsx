@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { expectConsoleError } from '../support/consoleGuard';
+import { createDeferred } from '../support/deferred';
 import { createFamilyPhone, failWrites } from '../support/familyPhone';
 import {
   enterText,
@@ -197,13 +198,13 @@ describe('permission', () => {
 
   test('the denied banner is not shown or announced while the prompt is open', async () => {
     const phone = await openMoments();
-    let answerPrompt;
-    phone.reminders.requestPermission = () => new Promise((resolve) => (answerPrompt = resolve));
+    const prompt = createDeferred();
+    phone.reminders.requestPermission = () => prompt.promise;
 
     await setSwitch('Wake-up', true);
 
     expect(screen.queryByText(DENIED_MESSAGE)).toBeNull();
-    await runAndFlush(() => answerPrompt('granted'));
+    await runAndFlush(() => prompt.resolve('granted'));
     expect(listAnnouncements()).toEqual([]);
   });
 

@@ -221,7 +221,7 @@ describe('Delete all data', () => {
     await pressControl('Delete everything');
   }
 
-  test('is disabled for any text other than DELETE', async () => {
+  test('is disabled for any word other than DELETE', async () => {
     await renderAppWithFamily('/settings/delete');
 
     for (const text of ['', 'DELET', 'DELETE ALL']) {
@@ -230,10 +230,10 @@ describe('Delete all data', () => {
     }
   });
 
-  test('accepts DELETE with surrounding spaces, also in Spanish', async () => {
+  test('accepts DELETE in any letter case and with surrounding spaces, also in Spanish', async () => {
     await renderAppWithFamily('/settings/delete', { deviceSettings: { languageTags: ['es-ES'] } });
 
-    await enterText(/DELETE/, ' DELETE ');
+    await enterText(/DELETE/, ' Delete ');
 
     expect(getControl(spanishText.deleteAll.confirm)).toBeEnabled();
   });

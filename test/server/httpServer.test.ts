@@ -1,5 +1,6 @@
 import { startHttpServer } from '../../server/httpServer';
-import { createDeferred, registerCleanup } from './testServer';
+import { createDeferred } from '../support/deferred';
+import { registerCleanup } from './testServer';
 
 describe('startHttpServer', () => {
   test('rejects when the port is in use', async () => {

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 
 import { sendCompletion } from '../../dev/fakeModelEndpoint';
-import { createDeferred, startTestServer } from './testServer';
+import { createDeferred } from '../support/deferred';
+import { startTestServer } from './testServer';
 
 const JSON_HEADERS = { 'Content-Type': 'application/json' };
 

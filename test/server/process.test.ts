@@ -4,7 +4,8 @@ import { createCoachClient } from '@/services/coachClient';
 
 import { sendCompletion, startFakeModelEndpoint } from '../../dev/fakeModelEndpoint';
 import { spawnServer, waitForOutput, waitForServerUrl } from '../../dev/serverProcess';
-import { buildRequest, createDeferred, MODEL_REPLY, registerCleanup } from './testServer';
+import { createDeferred } from '../support/deferred';
+import { buildRequest, MODEL_REPLY, registerCleanup } from './testServer';
 
 jest.setTimeout(30_000);
 

@@ -18,12 +18,6 @@ export function registerCleanup(cleanup) {
   cleanups.push(cleanup);
 }
 
-export function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
-
 export function buildRequest(overrides) {
   return { message: 'Help', history: [], ageYears: 3, programDay: 4, language: 'en', ...overrides };
 }

@@ -5,6 +5,7 @@ import { nativeDatePicker, nativeTimePicker } from '../support/nativePickers';
 
 import { PlatformDateTimePicker } from '@/components/shared/PlatformDateTimePicker';
 
+import { createDeferred } from '../support/deferred';
 import { getControl, pressControl, renderAppWithFamily, runAndFlush } from '../support/renderApp';
 
 // UTC+13 in January, so a date or a time read in UTC or in the process's zone is wrong.
@@ -37,7 +38,8 @@ const androidPicker = {
 };
 
 function openAndroidDialog(options) {
-  return new Promise((resolve, reject) => (androidDialog = { options, resolve, reject }));
+  androidDialog = { options, ...createDeferred() };
+  return androidDialog.promise;
 }
 
 nativeDatePicker.open.mockImplementation((options) =>

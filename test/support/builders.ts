@@ -1,3 +1,4 @@
+import { buildBriefDocument } from '@/i18n/briefDocument';
 import { createLocalizer } from '@/i18n/localizer';
 import { listDatesEndingOn } from '@/lib/localDate';
 import type { EventType } from '@/types';
@@ -40,4 +41,9 @@ export function buildLocalizer(languageTag = 'en-US', uses24HourClock = true) {
     uses24HourClock,
     fontScale: 1,
   });
+}
+
+export function buildBrief(overrides = {}, localizer = buildLocalizer()) {
+  const defaults = { childName: 'Mia', favoriteIds: [], moments: [], note: '' };
+  return buildBriefDocument(localizer, { ...defaults, ...overrides });
 }

@@ -1,11 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { recordAnnouncement } from './announcements';
-
 import { getContent } from '@/data/content';
 import { getDayCard, getScript, type ScriptId } from '@/lib/content';
 import type { DayVariant } from '@/types';
 
+import { recordAnnouncement } from './announcements';
+import { normalizeSpaces } from './normalizeSpaces';
 import type { TestPhone } from './testPhone';
 
 export const EMPTY_LOG_MESSAGE = 'No events yet — tap Pee or Poop on Today when it happens.';
@@ -25,11 +25,6 @@ export function expectContentLines(lines: string[]) {
     const text = line.replaceAll('**', '').replaceAll('{{name}}', 'Mia');
     expect(screen.getAllByText(text, { exact: false })[0]).toBeOnTheScreen();
   }
-}
-
-/** ICU puts a narrow no-break space before AM and PM. */
-function normalizeSpaces(text: string) {
-  return text.replaceAll('\u202f', ' ');
 }
 
 /** Returns the accessibility labels that match `pattern`, in screen order. */

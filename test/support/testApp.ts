@@ -2,6 +2,7 @@ import { shiftDate } from '@/lib/localDate';
 import { startSubscriptions } from '@/stores/startSubscriptions';
 import type { ChildProfile, EventType } from '@/types';
 
+import { createDeferred } from './deferred';
 import { createTestPhone, launchStores, setUpFamily, type TestPhone } from './testPhone';
 
 /** Resolves once every promise that does not wait for a timer has settled. */
@@ -71,10 +72,9 @@ export async function completeDays(app: TestApp, dayCount: number) {
 
 /** Keeps the next coach request pending, even after an abort, until the test settles it. */
 export function deferCoachReply(app: TestApp) {
-  let resolve, reject;
-  const reply = new Promise((...settleFunctions) => ([resolve, reject] = settleFunctions));
-  app.phone.services.coachClient.send.mockReturnValueOnce(reply);
-  return { resolve, reject };
+  const reply = createDeferred();
+  app.phone.services.coachClient.send.mockReturnValueOnce(reply.promise);
+  return reply;
 }
 
 export async function sendFailingMessage(app: TestApp, text: string) {

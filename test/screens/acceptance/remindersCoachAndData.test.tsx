@@ -22,6 +22,8 @@ test('acceptance check 7: Before bath notifies at 18:30 and at no other time', a
   const phone = await renderAppWithFamily();
   await pressControl('Settings');
   await pressControl('Routine moments');
+  await pickDateTime(phone, 'Before bath', '17:45');
+  expect(getControl('Before bath, 5:45 PM')).toBeOnTheScreen();
 
   await pickDateTime(phone, 'Before bath', '18:30');
   await setSwitch('Before bath', true);
