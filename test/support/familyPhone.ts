@@ -57,3 +57,7 @@ export function failStatements({ database }: TestPhone, pattern: RegExp) {
 export function failWrites(phone: TestPhone) {
   return failStatements(phone, /^COMMIT/);
 }
+
+export function failEventReads(phone: TestPhone) {
+  return failStatements(phone, /^\s*SELECT.*FROM events/s);
+}

@@ -45,6 +45,10 @@ export async function renderAppWithFamily(initialUrl = '/', options?: FamilyPhon
   return phone;
 }
 
+export function openMoments(options?: FamilyPhoneOptions) {
+  return renderAppWithFamily('/settings/moments', options);
+}
+
 /** Discards the screens and the stores, as the end of the process does, and launches again. */
 export async function relaunchApp(phone: TestPhone, initialUrl = '/') {
   screen.unmount();
