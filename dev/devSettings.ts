@@ -18,6 +18,8 @@ export interface DevSettings {
   fault: Fault;
   /** Browser only, read at launch. The system's text size. */
   fontScale: number;
+  /** Browser only, read at launch. True simulates Android 14, where exact alarms need a setting. */
+  hasExactAlarmSetting: boolean;
   /** Browser only. Null until the prompt is answered. */
   notificationPermission: PermissionStatus | null;
 }
@@ -33,6 +35,7 @@ export const devSettings = createStore(
       isOffline: false,
       fault: 'none',
       fontScale: 1,
+      hasExactAlarmSetting: false,
       notificationPermission: null,
     }),
     { name: 'devSettings', storage: createJSONStorage(() => AsyncStorage) },

@@ -43,6 +43,7 @@ export function injectFaults(services: Services, getFault: () => Fault): Service
       ...services.reminders,
       schedule: (reminder) =>
         runUnlessActive('reminders', () => services.reminders.schedule(reminder)),
+      cancelAll: () => runUnlessActive('reminders', services.reminders.cancelAll),
     },
     shareText: (text) => runUnlessActive('sharing', () => services.shareText(text)),
     printHtml: (html) => runUnlessActive('sharing', () => services.printHtml(html)),

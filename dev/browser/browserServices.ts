@@ -18,6 +18,10 @@ function getBrowserSettings(): DeviceSettings {
   };
 }
 
+async function openSystemSettings(): Promise<void> {
+  systemUi.setState({ dialog: { kind: 'settings' } });
+}
+
 /** Replaces each of `services` that a browser lacks. SQLite stays real. */
 export function createBrowserServices(services: Services): Services {
   return {
@@ -35,7 +39,8 @@ export function createBrowserServices(services: Services): Services {
     },
     shareText: async (text) => systemUi.setState({ dialog: { kind: 'share', text } }),
     printHtml: async (html) => systemUi.setState({ dialog: { kind: 'print', html } }),
-    openNotificationSettings: async () => systemUi.setState({ dialog: { kind: 'settings' } }),
+    openNotificationSettings: openSystemSettings,
+    openExactAlarmSettings: devSettings.getState().hasExactAlarmSetting ? openSystemSettings : null,
     subscribeToForeground(listener) {
       const unsubscribePage = services.subscribeToForeground(listener);
       const unsubscribeSettings = systemUi.subscribe(({ dialog }, previous) => {

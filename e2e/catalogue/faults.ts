@@ -48,6 +48,15 @@ export const FAULT_STATES: StateCatalogue = {
     await app.pressButton(t('common.print'));
     await app.waitForText(t('errors.print.title'));
   },
+  'error-cleanup': async (app, t) => {
+    await app.launchWithFamily('new');
+    await openSettingsRow(app, t('deleteAll.title'));
+    await app.fillField(t('deleteAll.inputLabel', { word: 'DELETE' }), 'DELETE');
+    await app.updateDevSettings({ fault: 'reminders' });
+    await app.pressButton(t('deleteAll.confirm'));
+    await app.getButton(t('welcome.start')).waitFor();
+    await app.waitForText(t('errors.cleanup.title'));
+  },
   'error-reminders': async (app, t) => {
     await app.launchWithFamily('midProgram', { fault: 'reminders' });
     await openSettingsRow(app, t('moments.title'));

@@ -36,6 +36,11 @@ export const MOMENT_STATES: StateCatalogue = {
     await openSettingsRow(app, t('moments.title'));
     await app.waitForText(t('moments.denied'));
   },
+  'moments-exact-alarms': async (app, t) => {
+    await app.launchWithFamily('midProgram', { hasExactAlarmSetting: true });
+    await openSettingsRow(app, t('moments.title'));
+    await app.getButton(t('moments.exactAlarms.title')).scrollIntoViewIfNeeded();
+  },
   'moments-paused': async (app, t) => {
     await app.launchWithFamily('midProgram');
     await app.pressButton(t('pause.start'));
