@@ -113,14 +113,20 @@ describe('the time since the last poop', () => {
   });
 });
 
-describe('the longest gap', () => {
-  test('can start before the 14 dates', async () => {
-    await logEventsAt(app, '2027-01-02 09:00', ['poop']);
-    await logEventsAt(app, '2027-01-11 09:00', ['poop']);
+describe('the longest gap of a summary that starts on January 7', () => {
+  test.each([
+    ['can start 7 days earlier', '2026-12-31', '11 days (Dec 31, 09:00 to Jan 11, 09:00)'],
+    ['cannot start 8 days earlier', '2026-12-30', '2 days (Jan 11, 09:00 to Jan 13, 09:00)'],
+  ])('%s', async (_description, previousPoopDate, expectedGap) => {
+    for (const date of [previousPoopDate, '2027-01-11', '2027-01-13']) {
+      await logEventsAt(app, `${date} 09:00`, ['poop']);
+    }
 
-    expect((await loadSummary()).longestGap).toContain(': 8 days (');
+    expect((await loadSummary()).longestGap).toContain(`: ${expectedGap}`);
   });
+});
 
+describe('the longest gap after a first poop on January 10', () => {
   beforeEach(() => logEventsAt(app, '2027-01-10 09:00', ['poop']));
 
   test('is unknown with one poop', async () => {

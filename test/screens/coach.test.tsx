@@ -18,6 +18,7 @@ import {
   advanceTimers,
   enterText,
   getControl,
+  getGroup,
   getHeading,
   pressControl,
   pressControlsConcurrently,
@@ -124,6 +125,16 @@ describe('reply', () => {
     expect(listAnnouncements()).toEqual([REPLY]);
   });
 
+  test('each bubble is spoken with its speaker', async () => {
+    await openCoach();
+    await sendMessage();
+
+    await resolveRequest();
+
+    expect(getGroup(`You: ${QUESTION}`)).toBeOnTheScreen();
+    expect(getGroup(`Coach: ${REPLY}`)).toBeOnTheScreen();
+  });
+
   test('renders as plain text', async () => {
     await openCoach();
     await sendMessage();
@@ -191,6 +202,20 @@ describe('failure', () => {
     await rejectRequest(new CoachRateLimitError());
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Too many messages for now/);
+  });
+
+  test('a rate limit labels only the message that received the 429', async () => {
+    await openCoach();
+    await sendMessage();
+    await rejectRequest();
+    await sendMessage('And at night?');
+
+    await rejectRequest(new CoachRateLimitError());
+
+    // The list is inverted, so the newest message is first in the tree.
+    const [newestAlert, oldestAlert] = screen.getAllByRole('alert');
+    expect(newestAlert).toHaveTextContent(/^Too many messages for now/);
+    expect(oldestAlert).toHaveTextContent(FAILURE_MESSAGE);
   });
 
   test('a message that cannot be saved stays in the composer and is not sent', async () => {

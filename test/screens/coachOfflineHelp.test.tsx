@@ -103,6 +103,15 @@ describe('help without a reply', () => {
     expect(listAnnouncements()).toEqual([expectedTitle]);
   });
 
+  test('a draft with an emergency sign shows its card while a reply is pending', async () => {
+    await openCoach();
+    await sendMessage();
+
+    await enterText(INPUT_LABEL, 'She is having a seizure');
+
+    expect(getHeading('Get emergency care now')).toBeOnTheScreen();
+  });
+
   test('a warning card stays after a reassuring reply and opens the guide', async () => {
     await openCoach();
     await sendMessage('There is blood in her pee');

@@ -137,6 +137,26 @@ describe('add', () => {
     expect(listEventLabels()).toEqual(['Pee, 3:00 PM, Home']);
   });
 
+  test('Save and add another saves once when it is pressed again after the write', async () => {
+    await openNewEvent();
+
+    await pressControl('Save and add another');
+    await pressControl('Save and add another');
+    await pressControl('Close');
+
+    expect(listEventLabels()).toEqual(['Pee, 3:00 PM, Home']);
+  });
+
+  test('Save closes the untouched form after Save and add another without a duplicate', async () => {
+    await openNewEvent();
+    await pressControl('Save and add another');
+
+    await pressControl('Save');
+
+    expect(screen).toHavePathname('/log');
+    expect(listEventLabels()).toEqual(['Pee, 3:00 PM, Home']);
+  });
+
   test('Save and add another keeps the date and the place, and clears the note', async () => {
     const phone = await openNewEvent();
     await pressControl('Yesterday');

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { DATABASE_VERSION } from '@/db/migrations';
@@ -20,6 +21,8 @@ import {
 import { createTestPhone } from '../support/testPhone';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+const ERROR_TITLE = 'Pipit couldn’t open your data';
 
 describe('last tab', () => {
   test('is restored after a restart', async () => {
@@ -58,8 +61,6 @@ describe('last tab', () => {
 });
 
 describe('database', () => {
-  const ERROR_TITLE = 'Pipit couldn’t open your data';
-
   test('the splash screen stays, and Welcome does not show, until the database opens', async () => {
     const phone = await createFamilyPhone();
     const connection = createDeferred();
@@ -113,5 +114,30 @@ describe('database', () => {
     expect(sqlite.get('PRAGMA user_version')).toEqual({ user_version: DATABASE_VERSION + 1 });
     expect(sqlite.all('SELECT name FROM child')).toEqual([{ name: 'Mia' }]);
     expect(await phone.reminders.listScheduled()).toHaveLength(1);
+  });
+});
+
+describe('splash screen', () => {
+  /** Launches the app, and returns for each call of `hide` whether `text` was rendered by then. */
+  async function recordVisibilityAtHide(phone, text: string) {
+    SplashScreen.hide.mockImplementation(() => screen.queryByText(text) !== null);
+    await renderApp(phone);
+    return SplashScreen.hide.mock.results.map(({ value }) => value);
+  }
+
+  afterEach(() => SplashScreen.hide.mockReset());
+
+  test.each([
+    ['Welcome', createTestPhone, 'Get started'],
+    ['Today', createFamilyPhone, 'Mia’s day'],
+  ])('is hidden only once %s has rendered', async (_screenName, createPhone, text) => {
+    expect(await recordVisibilityAtHide(await createPhone(), text)).toEqual([true]);
+  });
+
+  test('is hidden only once the launch error has rendered', async () => {
+    const phone = createTestPhone();
+    failStatements(phone, /CREATE TABLE/);
+
+    expect(await recordVisibilityAtHide(phone, ERROR_TITLE)).toEqual([true]);
   });
 });

@@ -136,6 +136,20 @@ describe('custom moments', () => {
     expect(getHeading('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('a save that finishes after the form is closed does not pop a second screen', async () => {
+    const phone = await openMoments();
+    phone.reminders.holdSchedule();
+    await pressControl('Add a moment');
+    await pressControl('After nap');
+    await pressControl('Save');
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await runAndFlush(phone.reminders.releaseSchedule);
+
+    expect(screen).toHavePathname('/settings/moments');
+  });
+
   test('renaming changes the row and the reminder text', async () => {
     const phone = await openCustomMoments(['Snack']);
 

@@ -167,6 +167,12 @@ describe('Program', () => {
     expect(screen.getAllByRole('button', { name: /^Day \d+, / })).toHaveLength(1);
   });
 
+  test('labels a locked day with its number, title and status', async () => {
+    await renderAppWithFamily('/today/program');
+
+    expect(getGroup(`Day 2, ${getEnglishCard(2).title}, Locked`)).toBeOnTheScreen();
+  });
+
   test('closes when the Today tab is pressed', async () => {
     await renderAppWithFamily();
     await pressControl('All days');

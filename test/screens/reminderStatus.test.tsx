@@ -47,6 +47,18 @@ describe('permission', () => {
     expect(listAnnouncements()).toEqual([]);
   });
 
+  test('the denied banner stays while a second moment is switched on', async () => {
+    const phone = await openMomentsWithDeniedPermission();
+    const request = createDeferred();
+    phone.reminders.requestPermission = () => request.promise;
+
+    await setSwitch('Bedtime', true);
+    expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
+    await runAndFlush(() => request.resolve('denied'));
+
+    expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
+  });
+
   test('the denied banner links to the system settings', async () => {
     const phone = await openMomentsWithDeniedPermission();
 

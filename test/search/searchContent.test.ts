@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { getContent } from '@/data/content';
 import { searchContent } from '@/data/search';
+import { getGuide } from '@/lib/content';
 import { LANGUAGES } from '@/lib/language';
 
 function listResultIds(language, query) {
@@ -65,6 +66,19 @@ describe('searchContent', () => {
     ['anger', 'nl', 'ik ben zo boos', 'temper'],
   ])('ranks the expected result first for %s (%s: "%s")', (_kind, language, query, expectedId) => {
     expect(listResultIds(language, query)[0]).toBe(expectedId);
+  });
+
+  test('ranks the pediatrician guide above a title that starts with "constipation"', () => {
+    expect(listResultIds('en', 'constipation').slice(0, 2)).toEqual([
+      'pediatrician',
+      'constipation',
+    ]);
+  });
+
+  test('ranks a whole title above the pediatrician guide for its warning sign', () => {
+    const { title } = getGuide(getContent('en'), 'constipation');
+
+    expect(listResultIds('en', title).slice(0, 2)).toEqual(['constipation', 'pediatrician']);
   });
 
   test('reads only the first 1,000 characters of a 20,000-character query', () => {

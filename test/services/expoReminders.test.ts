@@ -14,6 +14,7 @@ import { createExpoReminders } from '@/services/expoReminders';
 const BATH = {
   momentId: 'bath',
   time: '18:30',
+  timeZone: 'Europe/Madrid',
   title: 'Before bath',
   body: 'Time for a calm sit.',
 };
@@ -73,14 +74,14 @@ describe('scheduling', () => {
     );
   });
 
-  test('schedule passes the text with a sound and no badge', async () => {
+  test('schedule passes the text, the time and the timeZone, with a sound and no badge', async () => {
     await createExpoReminders().schedule(BATH);
 
     const [, content] = nativeScheduler.scheduleNotificationAsync.mock.lastCall;
     expect(content).toEqual({
       title: BATH.title,
       body: BATH.body,
-      data: { momentId: 'bath', time: '18:30' },
+      data: { momentId: 'bath', time: '18:30', timeZone: 'Europe/Madrid' },
       sound: true,
     });
   });
@@ -103,7 +104,7 @@ describe('scheduling', () => {
     await expect(createExpoReminders().schedule(BATH)).rejects.toThrow('Failed to schedule');
   });
 
-  test('listScheduled returns the reminder that was scheduled', async () => {
+  test('listScheduled returns the scheduled reminder with its timeZone', async () => {
     const reminders = createExpoReminders();
     const identifier = await reminders.schedule(BATH);
     const [, { data, ...content }] = nativeScheduler.scheduleNotificationAsync.mock.lastCall;

@@ -1,6 +1,7 @@
 import { CoachRateLimitError } from '@/services/coachClient';
 
 import { spyOnConsoleError } from '../support/consoleError';
+import { createDatabasePath, readDatabaseFiles } from '../support/databaseInspection';
 import {
   completeDays,
   createTestApp,
@@ -182,6 +183,22 @@ describe.each([
     expect(listStoredMessages()).toEqual([]);
     expect(app.getSnackbar()).toBeNull();
   });
+});
+
+test('startNewConversation leaves no message text in the database files', async () => {
+  const texts = ['She hides under the piano', 'A calm reply.'];
+  const databasePath = createDatabasePath();
+  function listTextsOnDisk() {
+    const bytes = Buffer.concat(Object.values(readDatabaseFiles(databasePath)));
+    return texts.filter((text) => bytes.includes(text));
+  }
+  app = await createTestApp({ databasePath });
+  await app.coach.sendMessage(texts[0]);
+  expect(listTextsOnDisk()).toEqual(texts);
+
+  await app.coach.startNewConversation();
+
+  expect(listTextsOnDisk()).toEqual([]);
 });
 
 test('a late failure of an aborted request leaves the next request in flight', async () => {

@@ -19,6 +19,17 @@ test('a launch on a reopened database file loads the same records', async () => 
   expect(stores.records.state.getState()).toEqual(app.getRecords());
 });
 
+test('a failed compaction does not block the launch', async () => {
+  const consoleError = spyOnConsoleError();
+  const phone = createTestPhone();
+  phone.database.setFailurePredicate((sql) => sql.includes('VACUUM'));
+
+  const { session } = await launchStores(phone);
+
+  expect(consoleError).toHaveBeenCalledTimes(1);
+  expect(session.state.getState().status).toBe('ready');
+});
+
 describe('the stored flags', () => {
   test('restore the last tab', async () => {
     const app = await createTestApp();

@@ -46,20 +46,22 @@ function isInNight({ localDate, localTime }, endDate) {
   return hourOffset >= -6 && hourOffset < 18;
 }
 
-function listExpectedEventBadgeIds(events) {
+function listSortedDates(events) {
+  return events.map(({ localDate }) => localDate).sort();
+}
+
+/** Returns the `earnedDate` of each event badge by id. It is undefined for a locked badge. */
+function getExpectedEarnedDates(events) {
   const listByType = (type) => events.filter((event) => event.type === type);
-  const successDates = listSuccesses(events)
-    .map(({ localDate }) => localDate)
-    .sort();
-  const isEarnedById = {
-    first_dry_night: listByType('night_dry').some(
-      ({ localDate }) => !listByType('night_wet').some((event) => isInNight(event, localDate)),
+  const successDates = listSortedDates(listSuccesses(events));
+  return {
+    first_dry_night: listSortedDates(listByType('night_dry')).find(
+      (date) => !listByType('night_wet').some((event) => isInNight(event, date)),
     ),
-    first_pee: listByType('pee').length > 0,
-    first_poop: listByType('poop').length > 0,
-    three_successes: successDates.some((date, index) => date === successDates[index + 2]),
+    first_pee: listSortedDates(listByType('pee'))[0],
+    first_poop: listSortedDates(listByType('poop'))[0],
+    three_successes: successDates.find((date, index) => date === successDates[index + 2]),
   };
-  return Object.keys(isEarnedById).filter((id) => isEarnedById[id]);
 }
 
 describe('after any sequence of actions and clock changes', () => {
@@ -74,13 +76,14 @@ describe('after any sequence of actions and clock changes', () => {
       expect(stars.sort()).toEqual(expectedStars.sort());
     }));
 
-  test('the event badges agree with the events', () =>
+  test('the event badges and their earned dates agree with the events', () =>
     assertAfterEachCommand((app) => () => {
-      const badgeIds = app
-        .listBadgeIds()
-        .filter((id) => !['five_days', 'program_complete'].includes(id));
+      const { badges } = app.getRecords();
+      const earnedDates = badges
+        .filter(({ id }) => !['five_days', 'program_complete'].includes(id))
+        .map(({ id, earnedDate }) => [id, earnedDate]);
 
-      expect(badgeIds).toEqual(listExpectedEventBadgeIds(app.listEvents()));
+      expect(Object.fromEntries(earnedDates)).toEqual(getExpectedEarnedDates(app.listEvents()));
     }));
 
   test('one active day follows the done days, until all 14 are done', () =>

@@ -43,6 +43,16 @@ test('a failed rescheduling clears the id of the cancelled notification', async 
   expect(app.getMoment('bath')).toMatchObject({ time: '19:00', notificationId: null });
 });
 
+test('a failed rescheduling keeps the unchanged reminder', async () => {
+  await app.actions.setMomentEnabled(bathId, true);
+  const { notificationId } = app.getMoment('bath');
+  reminders.setScheduleError(SCHEDULE_ERROR);
+
+  await app.reminders.syncReminders();
+
+  expect(await reminders.listScheduled()).toMatchObject([{ id: notificationId }]);
+});
+
 test('a failure for one moment does not leave a later moment at its old time', async () => {
   await app.actions.setMomentEnabled(app.getMoment('wake').id, true);
   await app.actions.setMomentEnabled(bathId, true);

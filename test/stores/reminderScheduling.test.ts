@@ -127,6 +127,17 @@ describe('an enabled moment', () => {
 
     expect(await reminders.listScheduled()).toEqual(scheduledReminders);
   });
+
+  test('is rescheduled 5 minutes after its time when the time zone has changed', async () => {
+    app.phone.clock.setTimeZone('America/Chicago');
+    app.phone.clock.setWallClockSilently('2027-01-10 18:35');
+
+    await returnToForeground();
+
+    expect(await reminders.listScheduled()).toMatchObject([
+      { time: '18:30', timeZone: 'America/Chicago' },
+    ]);
+  });
 });
 
 describe('a pause', () => {
