@@ -1,32 +1,51 @@
-import { detectWarning, analyzeMessage, searchContent } from '../../src/data/search';
+import { analyzeMessage, detectWarning, searchContent } from '@/data/search';
+import { LANGUAGES, resolveLanguage, type Language } from '@/lib/language';
+
 import indirectQuestions from '../fixtures/search/indirectQuestions.json';
 import parentQuestions from '../fixtures/search/parentQuestions.json';
 import syntheticCases from '../fixtures/search/syntheticCases.json';
 
-function measureRate(cases, predicate) {
+interface LabeledCase {
+  language: Language;
+  text: string;
+  labels: string[];
+}
+
+interface Question {
+  language?: string;
+  search_query: string;
+  message: string;
+  expected_category: string;
+  acceptable_categories: string[];
+  health_flag: boolean;
+}
+
+type CaseGroups = Record<'queries' | 'links' | 'flaggedMessages' | 'otherMessages', LabeledCase[]>;
+
+function measureRate(cases: LabeledCase[], predicate: (labeledCase: LabeledCase) => boolean) {
   const count = cases.filter(predicate).length;
   return { count, total: cases.length, rate: count / cases.length };
 }
 
-function isInTopThree({ language, text, labels }) {
+function isInTopThree({ language, text, labels }: LabeledCase) {
   return searchContent(language, text)
     .slice(0, 3)
     .some(({ kind, id }) => kind === 'script' && labels.includes(id));
 }
 
-function hasExpectedLink({ language, text, labels }) {
+function hasExpectedLink({ language, text, labels }: LabeledCase) {
   return labels.includes(analyzeMessage(language, text).match?.id ?? 'none');
 }
 
-function hasWarning({ language, text }) {
+function hasWarning({ language, text }: LabeledCase) {
   return detectWarning(language, text) !== null;
 }
 
-function hasExpectedWarning({ language, text, labels }) {
-  return labels.includes(detectWarning(language, text));
+function hasExpectedWarning({ language, text, labels }: LabeledCase) {
+  return labels.includes(detectWarning(language, text) ?? 'none');
 }
 
-function measureAccuracy({ queries, links, flaggedMessages, otherMessages }) {
+function measureAccuracy({ queries, links, flaggedMessages, otherMessages }: CaseGroups) {
   return {
     topThree: measureRate(queries, isInTopThree),
     link: measureRate(links, hasExpectedLink),
@@ -35,10 +54,10 @@ function measureAccuracy({ queries, links, flaggedMessages, otherMessages }) {
   };
 }
 
-function measureQuestions(questions) {
+function measureQuestions(questions: Question[]) {
   const cases = questions.map((question) => ({
-    language: 'en',
     ...question,
+    language: resolveLanguage([question.language ?? 'en']),
     text: question.message,
     labels: [question.expected_category, ...question.acceptable_categories],
   }));
@@ -51,9 +70,9 @@ function measureQuestions(questions) {
   });
 }
 
-function flattenCases(group) {
-  return Object.entries(syntheticCases).flatMap(([language, groups]) =>
-    Object.entries(groups[group]).flatMap(([label, texts]) =>
+function flattenCases(group: 'queries' | 'links' | 'messages') {
+  return LANGUAGES.flatMap((language) =>
+    Object.entries<string[]>(syntheticCases[language][group]).flatMap(([label, texts]) =>
       texts.map((text) => ({ language, text, labels: [label] })),
     ),
   );
