@@ -5,5 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// Metro's cache key omits the environment, so a build would keep an earlier inlined address.
+config.cacheVersion = `coachUrl=${process.env.EXPO_PUBLIC_COACH_URL ?? ''}`;
 
 module.exports = config;

@@ -6,6 +6,7 @@ const productionConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+config.cacheVersion = productionConfig.cacheVersion;
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
