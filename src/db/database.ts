@@ -17,6 +17,8 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction: all of it is saved, or none. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Empties the write-ahead log, which holds earlier versions of changed pages. */
+  checkpoint(): Promise<void>;
   /** Removes deleted text from the database file and its write-ahead log. */
   compact(): Promise<void>;
 }
@@ -56,13 +58,13 @@ export function createDatabase(openConnection: () => Promise<Connection>): Datab
         await connection.execAsync(
           'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
         );
-        await connection.execAsync(TRUNCATE_WAL_SQL);
         if (migrations.length > 0) {
           await runTransaction(connection, () => runMigrations(connection, migrations));
         }
       }),
     read: runQueued,
     write: (operation) => runQueued((connection) => runTransaction(connection, operation)),
+    checkpoint: () => runQueued((connection) => connection.execAsync(TRUNCATE_WAL_SQL)),
     compact: () => runQueued((connection) => connection.execAsync(`VACUUM; ${TRUNCATE_WAL_SQL}`)),
   };
 }

@@ -50,8 +50,8 @@ export function createSessionStore({
     if (coachMessages.some((message) => message.status === 'sending')) {
       await records.write(['coachMessages'], markSendingMessagesFailed);
     }
-    // This completes a deleteAllData that was interrupted between its commit and its compaction.
-    if (!child) await database.compact().catch(console.error);
+    // This removes deleted text that an interrupted cleanup left. A failure does not block the launch.
+    await (child ? database.checkpoint() : database.compact()).catch(console.error);
   }
 
   return {

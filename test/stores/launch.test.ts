@@ -30,6 +30,16 @@ test('a failed compaction does not block the launch', async () => {
   expect(session.state.getState().status).toBe('ready');
 });
 
+test('a failed checkpoint does not block the launch', async () => {
+  spyOnConsoleError();
+  const { phone } = await createTestApp();
+  phone.database.setFailurePredicate((sql) => sql.includes('wal_checkpoint'));
+
+  const { session } = await launchStores(phone);
+
+  expect(session.state.getState().status).toBe('ready');
+});
+
 describe('the stored flags', () => {
   test('restore the last tab', async () => {
     const app = await createTestApp();
