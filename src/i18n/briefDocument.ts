@@ -1,4 +1,4 @@
-import { selectBriefPhrases } from '@/lib/brief';
+import { selectBriefScripts } from '@/lib/brief';
 import type { ScriptId } from '@/lib/content';
 import type { DocumentSection, ShareableDocument } from '@/lib/document/model';
 import { listEnabledMoments } from '@/lib/moments';
@@ -30,9 +30,11 @@ function listMomentLines(
 
 export function buildBriefDocument(localizer: Localizer, input: BriefInput): ShareableDocument {
   const { t, language, content, formatQuotation } = localizer;
-  const { say, avoid } = selectBriefPhrases(content.scripts, input.favoriteIds);
+  const scripts = selectBriefScripts(content.scripts, input.favoriteIds);
+  const groups = scripts.map(({ title, say }) => ({ title, items: say.map(formatQuotation) }));
+  const avoid = [...new Set(scripts.flatMap((script) => script.avoid))];
   const sections: DocumentSection[] = [
-    { kind: 'list', tone: 'primary', title: t('brief.say'), items: say.map(formatQuotation) },
+    { kind: 'groups', tone: 'primary', title: t('brief.say'), groups },
     { kind: 'list', tone: 'accident', title: t('brief.avoid'), items: avoid.map(formatQuotation) },
     {
       kind: 'list',

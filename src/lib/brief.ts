@@ -4,15 +4,11 @@ export const MAX_CAREGIVER_NOTE_LENGTH = 500;
 
 const DEFAULT_SCRIPT_IDS: readonly ScriptId[] = ['refusing_to_sit', 'accidents'];
 
-/** Returns the distinct Say and Avoid lines of the favorites, or of the defaults without any. */
-export function selectBriefPhrases(
+/** Returns the favorite scripts, or the defaults when there are none. */
+export function selectBriefScripts(
   scripts: readonly Script[],
   favoriteIds: readonly ScriptId[],
-): Pick<Script, 'say' | 'avoid'> {
+): Script[] {
   const ids = favoriteIds.length > 0 ? favoriteIds : DEFAULT_SCRIPT_IDS;
-  const selectedScripts = scripts.filter((script) => ids.includes(script.id));
-  return {
-    say: [...new Set(selectedScripts.flatMap((script) => script.say))],
-    avoid: [...new Set(selectedScripts.flatMap((script) => script.avoid))],
-  };
+  return scripts.filter((script) => ids.includes(script.id));
 }

@@ -10,18 +10,28 @@ function findSection(brief, key) {
   return brief.sections.find(({ title }) => title === localizer.t(`brief.${key}`));
 }
 
-describe.each(['say', 'avoid'])('the %s section', (key) => {
-  test('holds exactly the lines of the favorites', () => {
-    const favoriteIds = ['holding_pee', 'outings'];
-    const expectedLines = favoriteIds.flatMap((id) => getScript(localizer.content, id)[key]);
+describe('the phrases', () => {
+  const favoriteIds = ['holding_pee', 'outings'];
+  const scripts = favoriteIds.map((id) => getScript(localizer.content, id));
 
-    const { items } = findSection(buildBrief({ favoriteIds }), key);
+  test('the say section groups the lines of each favorite under its title', () => {
+    const { groups } = findSection(buildBrief({ favoriteIds }), 'say');
 
-    expect(items).toEqual(expectedLines.map((line) => `“${line}”`));
+    expect(groups).toEqual(
+      scripts.map(({ title, say }) => ({ title, items: say.map((line) => `“${line}”`) })),
+    );
   });
 
-  test('holds default lines without favorites', () => {
-    expect(findSection(buildBrief(), key).items.length).toBeGreaterThanOrEqual(3);
+  test('the avoid section holds exactly the lines of the favorites', () => {
+    const { items } = findSection(buildBrief({ favoriteIds }), 'avoid');
+
+    expect(items).toEqual(scripts.flatMap(({ avoid }) => avoid.map((line) => `“${line}”`)));
+  });
+
+  test('come from the default scripts without favorites', () => {
+    const { groups } = findSection(buildBrief(), 'say');
+
+    expect(groups.map(({ title }) => title)).toEqual(['Refusing to sit', 'Accidents']);
   });
 });
 

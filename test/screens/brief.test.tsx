@@ -24,7 +24,7 @@ test('without favorites or moments, the brief has default phrases and untimed su
   await pressControl('Share');
 
   expect(getSharedText(phone)).toMatch(
-    /PLEASE SAY\n• “.+PLEASE AVOID\n• “.+WHEN TO OFFER A SIT\n• After waking up/s,
+    /PLEASE SAY\nRefusing to sit\n• “.+PLEASE AVOID\n• “.+WHEN TO OFFER A SIT\n• After waking up/s,
   );
 });
 

@@ -4,7 +4,7 @@ import { useHasLargeText } from '@/hooks/useDevice';
 import type { DocumentSection, ShareableDocument } from '@/lib/document/model';
 
 import { DocumentTable } from './DocumentTable';
-import { Card, ListItem, Mascot, Row, Section, Text, type TintedIcon } from './ui';
+import { Card, Column, ListItem, Mascot, Row, Section, Text, type TintedIcon } from './ui';
 
 interface SectionBodyProps {
   section: DocumentSection;
@@ -15,6 +15,15 @@ function SectionBody({ section, columnIcons }: SectionBodyProps): ReactNode {
   switch (section.kind) {
     case 'list':
       return section.items.map((item, index) => <ListItem key={index}>{item}</ListItem>);
+    case 'groups':
+      return section.groups.map(({ title, items }) => (
+        <Column key={title} gap="xs">
+          <Text preset="label">{title}</Text>
+          {items.map((item) => (
+            <ListItem key={item}>{item}</ListItem>
+          ))}
+        </Column>
+      ));
     case 'paragraph':
       return <Text>{section.text}</Text>;
     case 'table':

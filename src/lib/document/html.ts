@@ -10,16 +10,25 @@ const STYLE_SHEET = `
 @page { margin: 12mm; }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font-family: 'Avenir Next', Roboto, Helvetica, Arial, sans-serif; line-height: 1.3; color: ${colors.text}; overflow-wrap: anywhere; }
+.large { font-size: 14pt; }
+.medium { font-size: 10.5pt; }
+.small { font-size: 9.5pt; }
+.smallest { font-size: 8pt; }
+.small .groups ul, .smallest .groups ul { padding-left: 0; }
+.small .groups li, .smallest .groups li { display: inline; margin-right: 0.4em; }
 header { display: flex; align-items: center; gap: 14pt; margin-bottom: 1.1em; }
 header svg { flex: none; width: 5.5em; height: 5.5em; }
 h1 { font: 600 2.1em/1.15 Georgia, serif; margin-bottom: 0.15em; }
 h2 { font-size: 0.9em; letter-spacing: 0.08em; text-transform: uppercase; margin-bottom: 0.5em; }
+h3 { font-size: 1em; margin-top: 0.55em; }
 header p, footer, td[colspan] { color: ${colors.textMuted}; }
-main { display: flex; flex-wrap: wrap; gap: 0.8em; }
-section { flex: 1 1 45%; padding: 1em 1.2em; border-radius: 14pt; }
-section.table { flex-basis: 100%; }
+main { display: grid; grid-template-columns: 1fr; grid-auto-columns: 1fr; gap: 0.8em; }
+section { padding: 1em 1.2em; border-radius: 14pt; }
+section.groups { grid-row: span 2; }
+section.groups ~ section.list { grid-column: 2; }
+section.groups ~ section.paragraph { grid-column: span 2; }
 ul { padding-left: 1.1em; }
-li { margin-top: 0.3em; }
+li { margin-top: 0.2em; }
 li, section p { white-space: pre-wrap; }
 table { width: 100%; border-collapse: collapse; font-size: 0.85em; overflow-wrap: normal; }
 th, td { padding: 0.35em 0.5em; text-align: center; }
@@ -53,6 +62,13 @@ function formatSectionBody(section: DocumentSection): string {
   switch (section.kind) {
     case 'list':
       return `<ul>${formatElements('li', section.items)}</ul>`;
+    case 'groups':
+      return section.groups
+        .map(
+          ({ title, items }) =>
+            `<h3>${escapeHtml(title)}</h3><ul>${formatElements('li', items)}</ul>`,
+        )
+        .join('');
     case 'paragraph':
       return `<p>${escapeHtml(section.text)}</p>`;
     case 'table':
@@ -67,12 +83,12 @@ ${formatSectionBody(section)}
 </section>`;
 }
 
-/** Returns a size in points that shrinks with the text, so that a brief fits on one page. */
-function selectFontSize(document: ShareableDocument): number {
+/** Returns the class of the body. Longer text is set smaller, so that a brief fits on one page. */
+function selectSizeClass(document: ShareableDocument): string {
   const characterCount = formatDocumentText(document).length;
-  if (characterCount < 1150) return 14;
-  if (characterCount < 1500) return 12.5;
-  return characterCount < 2600 ? 10.5 : 8;
+  if (characterCount < 1200) return 'large';
+  if (characterCount < 2100) return 'medium';
+  return characterCount < 3000 ? 'small' : 'smallest';
 }
 
 export function formatDocumentHtml(document: ShareableDocument): string {
@@ -80,7 +96,7 @@ export function formatDocumentHtml(document: ShareableDocument): string {
   return `<!doctype html>
 <html lang="${document.language}">
 <head><meta charset="utf-8"><title>${title}</title><style>${STYLE_SHEET}</style></head>
-<body style="font-size: ${selectFontSize(document)}pt">
+<body class="${selectSizeClass(document)}">
 <header>${buildMascotSvg({ isAsleep: false })}<div><h1>${title}</h1><p>${escapeHtml(document.subtitle)}</p></div></header>
 <main>${document.sections.map(formatSection).join('')}</main>
 <footer>${escapeHtml(document.footer)}</footer>

@@ -10,6 +10,7 @@ export interface Table {
 
 export type DocumentSection = { title: string; tone: Tone } & (
   | { kind: 'list'; items: string[] }
+  | { kind: 'groups'; groups: { title: string; items: string[] }[] }
   | { kind: 'paragraph'; text: string }
   | ({ kind: 'table' } & Table)
 );

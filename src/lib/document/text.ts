@@ -8,14 +8,22 @@ export function formatRowText(row: TableRow, columns: readonly string[]): string
     .join(' · ');
 }
 
+function formatListItem(item: string): string {
+  return `• ${item}`;
+}
+
 function listSectionLines(section: DocumentSection): string[] {
   switch (section.kind) {
     case 'list':
-      return section.items.map((item) => `• ${item}`);
+      return section.items.map(formatListItem);
+    case 'groups':
+      return section.groups.flatMap(({ title, items }) => [title, ...items.map(formatListItem)]);
     case 'paragraph':
       return [section.text];
     case 'table':
-      return section.rows.map((row) => `• ${row.label} — ${formatRowText(row, section.columns)}`);
+      return section.rows.map((row) =>
+        formatListItem(`${row.label} — ${formatRowText(row, section.columns)}`),
+      );
   }
 }
 
