@@ -32,6 +32,7 @@ const WORD_END = `(?:(?!${WORD_CHARACTER})|(?<=${UNSPACED_CHARACTER}))(?!\\p{M})
 /** A word, with any apostrophes inside it, or a run of emoji. */
 const NAME_PART = /[\p{L}\p{N}](?:'?[\p{L}\p{M}\p{N}])*|\p{So}(?:\p{Sk}|\u200d?\p{So})*/gu;
 const NAME_PART_SEPARATOR = '[\\s\\p{Pd}.]*';
+const SENTENCE_START = /(?:^|[.!?]\s|\n)[\s¿¡]*$/;
 const PLACEHOLDER_PATTERN = escapePattern(CHILD_PLACEHOLDER);
 
 interface FoldedText {
@@ -96,7 +97,10 @@ export function redactChildName(text: string, name: string): string {
   return [...retainedSegments, text.slice(segmentStart)].join(CHILD_PLACEHOLDER);
 }
 
-/** Replaces each placeholder with `displayName`. A model may capitalize one to start a sentence. */
+/** Replaces each placeholder, in any case, with `displayName`, capitalized at a sentence start. */
 export function restoreChildName(text: string, displayName: string): string {
-  return text.split(new RegExp(PLACEHOLDER_PATTERN, 'i')).join(displayName);
+  const capitalizedName = displayName.charAt(0).toUpperCase() + displayName.slice(1);
+  return text.replace(new RegExp(PLACEHOLDER_PATTERN, 'gi'), (_, index: number) =>
+    SENTENCE_START.test(text.slice(0, index)) ? capitalizedName : displayName,
+  );
 }

@@ -125,6 +125,12 @@ describe('restoreChildName', () => {
     expect(restoreChildName('[Child] is fine. Hug [child].', 'Ana')).toBe('Ana is fine. Hug Ana.');
   });
 
+  test('capitalizes the display name only at the start of a sentence', () => {
+    expect(
+      restoreChildName('[child] is fine. Hug [child]. [child] will learn.', 'your child'),
+    ).toBe('Your child is fine. Hug your child. Your child will learn.');
+  });
+
   test('inserts the name literally', () => {
     expect(restoreChildName('Hug [child].', '$&')).toBe('Hug $&.');
   });
