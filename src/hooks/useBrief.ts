@@ -16,7 +16,8 @@ interface Brief {
   document: ShareableDocument;
   language: Language;
   note: string;
-  isNoteSaved: boolean;
+  /** True while the note is too long, or after its save has failed. */
+  isNoteUnsaved: boolean;
   /** Saves the note as it is typed, unless it is too long. */
   changeNote: (note: string) => void;
 }
@@ -27,6 +28,7 @@ export function useBrief(): Brief {
   const deviceSettings = useDevice((state) => state.settings);
   const childName = useChildProfile().name;
   const [note, setNote] = useState(settings.caregiverNote);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   const languageTag = settings.briefLanguage ?? settings.language;
   const localizer = useMemo(
@@ -38,11 +40,11 @@ export function useBrief(): Brief {
     document: buildBriefDocument(localizer, { childName, favoriteIds, moments, note }),
     language: localizer.language,
     note,
-    isNoteSaved: note.trim() === settings.caregiverNote,
+    isNoteUnsaved: hasSaveFailed || exceedsLength(note, MAX_CAREGIVER_NOTE_LENGTH),
     changeNote(caregiverNote) {
       setNote(caregiverNote);
-      if (!exceedsLength(caregiverNote, MAX_CAREGIVER_NOTE_LENGTH))
-        void saveSettings({ caregiverNote });
+      if (exceedsLength(caregiverNote, MAX_CAREGIVER_NOTE_LENGTH)) return;
+      void saveSettings({ caregiverNote }).then((result) => setHasSaveFailed(!result.ok));
     },
   };
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BadgeId } from '@/types';
 
 export const UNDO_TIMEOUT_MS = 5000;
+const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 export type ErrorKind = 'save' | 'load' | 'share' | 'print' | 'open' | 'cleanup';
 
@@ -15,6 +16,7 @@ export interface SnackbarMessage {
 interface FeedbackState {
   snackbar: SnackbarMessage | { errorKind: ErrorKind } | null;
   celebratedBadgeIds: BadgeId[];
+  areTouchesBlocked: boolean;
 }
 
 export interface FeedbackStore {
@@ -26,10 +28,17 @@ export interface FeedbackStore {
   /** Resolves when `task` settles, reporting a rejection as `errorKind`. */
   reportFailure: (errorKind: ErrorKind, task: Promise<unknown>) => Promise<void>;
   setCelebratedBadges: (badgeIds: BadgeId[]) => void;
+  /** Keeps the second tap of a double tap from reaching a control that replaces the first one. */
+  blockTouches: () => void;
 }
 
 export function createFeedbackStore(): FeedbackStore {
-  const state = createStore<FeedbackState>(() => ({ snackbar: null, celebratedBadgeIds: [] }));
+  const state = createStore<FeedbackState>(() => ({
+    snackbar: null,
+    celebratedBadgeIds: [],
+    areTouchesBlocked: false,
+  }));
+  let unblockTimer: ReturnType<typeof setTimeout> | undefined;
 
   function reportError(errorKind: ErrorKind, error: unknown): void {
     console.error(error);
@@ -45,5 +54,13 @@ export function createFeedbackStore(): FeedbackStore {
       await task.catch((error: unknown) => reportError(errorKind, error));
     },
     setCelebratedBadges: (celebratedBadgeIds) => state.setState({ celebratedBadgeIds }),
+    blockTouches() {
+      state.setState({ areTouchesBlocked: true });
+      clearTimeout(unblockTimer);
+      unblockTimer = setTimeout(
+        () => state.setState({ areTouchesBlocked: false }),
+        DOUBLE_TAP_TIMEOUT_MS,
+      );
+    },
   };
 }

@@ -182,6 +182,14 @@ describe('guides', () => {
   });
 });
 
+test('a search for an emergency sign shows the emergency card', async () => {
+  await renderAppWithFamily('/scripts');
+
+  await enterText('Search scripts and guides', 'green vomit hard to wake');
+
+  expect(getHeading('Get emergency care now')).toBeOnTheScreen();
+});
+
 describe('phone numbers', () => {
   function openTemperGuide(regionCode: string | null) {
     return renderAppWithFamily('/guide/temper', { deviceSettings: { regionCode } });
@@ -195,6 +203,16 @@ describe('phone numbers', () => {
     await pressControl('Childhelp: 1-800-422-4453');
 
     expect(Linking.openURL.mock.calls).toEqual([['tel:911'], ['tel:1-800-422-4453']]);
+  });
+
+  test.each([
+    ['GB', 'Call 999'],
+    ['NL', 'Call 112'],
+  ])('the temper guide in region %s has "%s" and no Childhelp', async (regionCode, label) => {
+    await openTemperGuide(regionCode);
+
+    expect(getControl(label)).toBeOnTheScreen();
+    expect(screen.queryAllByText(/911|Childhelp/)).toHaveLength(0);
   });
 
   test.each(['JP', null])('the temper guide shows no number for region %s', async (regionCode) => {

@@ -157,3 +157,12 @@ test('a past start begins at Day 1', async () => {
   expect(getHeading('Day 1 of 14')).toBeOnTheScreen();
   expect(getControl('Mark day done')).toBeOnTheScreen();
 });
+
+test('Back asks before it discards a typed name', async () => {
+  await openChildSetup();
+  await enterText(NAME_LABEL, 'Mia');
+
+  await pressControl('Back');
+
+  expect(getHeading('Discard your changes?')).toBeOnTheScreen();
+});

@@ -23,8 +23,8 @@ import { exceedsLength } from '@/lib/text';
 export function BriefScreen(): ReactElement {
   const { t, language: interfaceLanguage } = useLocalizer();
   const { saveSettings } = useActions();
-  const { document, language, note, isNoteSaved, changeNote } = useBrief();
-  const { discardDialog } = useDiscardGuard(!isNoteSaved);
+  const { document, language, note, isNoteUnsaved, changeNote } = useBrief();
+  const { discardDialog } = useDiscardGuard(isNoteUnsaved);
   const scrollProps = useKeyboardScroll();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 

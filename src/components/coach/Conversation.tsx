@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Column } from '@/components/shared/ui';
+import { useConversationScroll } from '@/hooks/useConversationScroll';
 import { useRecords } from '@/hooks/useRecords';
-import { groupExchanges, type Exchange } from '@/lib/conversation';
+import { groupExchanges } from '@/lib/conversation';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 
 import { ExchangeView } from './ExchangeView';
@@ -18,8 +19,8 @@ interface ConversationProps {
 export function Conversation({ header, footer, canRetry }: ConversationProps): ReactElement {
   const messages = useRecords((records) => records.coachMessages);
   const exchanges = useMemo(() => groupExchanges(messages).reverse(), [messages]);
-  const listRef = useRef<FlatList<Exchange>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [messages]);
+  const { listRef, onListLayout, onResponseLayout, onFooterLayout } =
+    useConversationScroll(exchanges);
 
   return (
     <FlatList
@@ -28,11 +29,22 @@ export function Conversation({ header, footer, canRetry }: ConversationProps): R
       tabIndex={0}
       data={exchanges}
       keyExtractor={(exchange) => exchange.question.id}
-      renderItem={({ item }) => <ExchangeView exchange={item} canRetry={canRetry} />}
+      renderItem={({ item, index }) => (
+        <ExchangeView
+          exchange={item}
+          canRetry={canRetry}
+          onResponseLayout={index === 0 ? onResponseLayout : undefined}
+        />
+      )}
+      onLayout={onListLayout}
       initialNumToRender={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<Column gap="sm">{footer}</Column>}
+      ListHeaderComponent={
+        <Column gap="sm" onLayout={onFooterLayout}>
+          {footer}
+        </Column>
+      }
       ListFooterComponent={<Column>{header}</Column>}
       ListFooterComponentStyle={styles.header}
     />

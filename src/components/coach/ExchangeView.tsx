@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 
 import { Chip, Column, FieldError, Row, Text } from '@/components/shared/ui';
 import { useStores } from '@/context/ServicesProvider';
@@ -51,11 +51,13 @@ function DeliveryFailure({
 interface ExchangeViewProps {
   exchange: Exchange;
   canRetry: boolean;
+  onResponseLayout: ViewProps['onLayout'];
 }
 
 export const ExchangeView = memo(function ExchangeView({
   exchange: { question, reply },
   canRetry,
+  onResponseLayout,
 }: ExchangeViewProps): ReactElement {
   const childName = useChildDisplayName();
   const hasRequest = useCoachStore((state) => state.requestController !== null);
@@ -68,16 +70,19 @@ export const ExchangeView = memo(function ExchangeView({
   return (
     <Column gap="sm" style={styles.exchange}>
       <UserBubble text={question.text} />
-      {isPending && <PendingReply />}
-      {!isPending && !reply && (
-        <DeliveryFailure messageId={question.id} canRetry={canRetry && !hasRequest} />
-      )}
-      {replyText !== undefined && (
-        <CoachBubble spokenText={replyText}>
-          <Text selectable>{replyText}</Text>
-        </CoachBubble>
-      )}
-      <MessageHelp text={question.text} isAnnounced={isNewExchange} />
+      <Column gap="sm" onLayout={onResponseLayout}>
+        <MessageHelp text={question.text} isAnnounced={isNewExchange}>
+          {isPending && <PendingReply />}
+          {!isPending && !reply && (
+            <DeliveryFailure messageId={question.id} canRetry={canRetry && !hasRequest} />
+          )}
+          {replyText !== undefined && (
+            <CoachBubble spokenText={replyText}>
+              <Text selectable>{replyText}</Text>
+            </CoachBubble>
+          )}
+        </MessageHelp>
+      </Column>
     </Column>
   );
 });

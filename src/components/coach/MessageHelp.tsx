@@ -1,13 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getContentLink } from '@/components/shared/contentLinks';
-import { Chip, FontScaleLimit } from '@/components/shared/ui';
+import { Chip } from '@/components/shared/ui';
+import { WarningCard } from '@/components/shared/WarningCard';
 import { analyzeMessage, type SearchResult } from '@/data/search';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { COACH_BUBBLE_INDENT } from './bubbles';
-import { WarningCard } from './WarningCard';
 
 function MatchLink({ match }: { match: SearchResult }): ReactElement {
   const { t, content } = useLocalizer();
@@ -24,25 +24,23 @@ function MatchLink({ match }: { match: SearchResult }): ReactElement {
   );
 }
 
-interface MessageHelpProps {
+interface MessageHelpProps extends PropsWithChildren {
   text: string;
   isAnnounced: boolean;
 }
 
-/** The help that needs no reply. It is matched on the device, against `text` as typed. */
-export const MessageHelp = memo(function MessageHelp({
-  text,
-  isAnnounced,
-}: MessageHelpProps): ReactElement {
+/** Surrounds `children`, the reply, with help that is matched on the device against `text`. */
+export function MessageHelp({ text, isAnnounced, children }: MessageHelpProps): ReactElement {
   const { language } = useLocalizer();
-  const { warning, match } = analyzeMessage(language, text);
+  const { warning, match } = useMemo(() => analyzeMessage(language, text), [language, text]);
   return (
-    <FontScaleLimit>
-      {match && <MatchLink match={match} />}
+    <>
       {warning && <WarningCard warning={warning} isAnnounced={isAnnounced} />}
-    </FontScaleLimit>
+      {children}
+      {match && <MatchLink match={match} />}
+    </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   link: { alignItems: 'flex-start', paddingLeft: COACH_BUBBLE_INDENT },

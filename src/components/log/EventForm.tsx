@@ -74,7 +74,10 @@ export function EventForm({
   async function saveEvent(onSaved: () => void): Promise<void> {
     Keyboard.dismiss();
     // After "Save and add another", an untouched form holds the event that was just saved.
-    if (baseline.isSaved && !hasChanges) return onSaved();
+    if (baseline.isSaved && !hasChanges) {
+      showSnackbar({ title: t('eventForm.alreadySaved') });
+      return onSaved();
+    }
     const result = await onSave(values);
     setTimeError(result.timeError);
     setSaveCount(saveCount + 1);

@@ -25,7 +25,8 @@ export const TimelineEventRow = memo(function TimelineEventRow({
   const { t, formatTime } = useLocalizer();
   const title = t(`eventTypes.${event.type}`);
   const time = formatTime(event.localTime);
-  const details = [t(`places.${event.place}`), event.note].filter(Boolean).join(' · ');
+  const note = event.note.replace(/\s+/g, ' ');
+  const details = [t(`places.${event.place}`), note].filter(Boolean).join(' · ');
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <ListDivider />}

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { TouchBlocker } from '@/components/shared/ui/TouchBlocker';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -53,6 +54,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="settings/delete" />
         </Stack.Protected>
       </Stack>
+      <TouchBlocker />
     </>
   );
 }

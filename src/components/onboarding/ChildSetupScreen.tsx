@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ChildProfileForm } from '@/components/shared/ChildProfileForm';
 import { Button, Screen, Text } from '@/components/shared/ui';
+import { useDiscardGuard } from '@/components/shared/useDiscardGuard';
 import { useActions } from '@/hooks/useActions';
 import { useChildProfile } from '@/hooks/useChild';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -13,7 +14,9 @@ import { SetupHeader } from './SetupHeader';
 export function ChildSetupScreen(): ReactElement {
   const { t } = useLocalizer();
   const { saveChildProfile } = useActions();
-  const [profile, setProfile] = useState(useChildProfile());
+  const savedProfile = useChildProfile();
+  const [profile, setProfile] = useState(savedProfile);
+  const { discardDialog } = useDiscardGuard(profile.name.trim() !== savedProfile.name);
 
   async function saveAndContinue(): Promise<void> {
     const result = await saveChildProfile(profile);
@@ -35,6 +38,7 @@ export function ChildSetupScreen(): ReactElement {
         {t('setup.childTitle')}
       </Text>
       <ChildProfileForm profile={profile} onChange={setProfile} />
+      {discardDialog}
     </Screen>
   );
 }

@@ -13,11 +13,13 @@ import {
   Section,
   Text,
 } from '@/components/shared/ui';
+import { WarningCard } from '@/components/shared/WarningCard';
 import { useStores } from '@/context/ServicesProvider';
-import { searchContent } from '@/data/search';
+import { detectWarning, searchContent } from '@/data/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCoachStore } from '@/hooks/useCoachStore';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { requiresImmediateHelp } from '@/lib/search/signs';
 import { isBlank } from '@/lib/text';
 
 const EXAMPLE_IDS = ['refusal', 'poop', 'night'] as const;
@@ -73,13 +75,18 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
   const resultCountText = t('scripts.resultCount', { count: results.length });
   useAnnouncement(resultCountText);
   if (results.length === 0) return <NoResults {...props} />;
+
+  const warning = detectWarning(language, props.query);
   return (
-    <Section title={resultCountText} color="textMuted">
-      <ListCard>
-        {results.map((result) => (
-          <ListRow key={result.id} {...getContentLink(content, result)} />
-        ))}
-      </ListCard>
-    </Section>
+    <>
+      {warning && requiresImmediateHelp(warning) && <WarningCard warning={warning} isAnnounced />}
+      <Section title={resultCountText} color="textMuted">
+        <ListCard>
+          {results.map((result) => (
+            <ListRow key={result.id} {...getContentLink(content, result)} />
+          ))}
+        </ListCard>
+      </Section>
+    </>
   );
 });

@@ -26,7 +26,7 @@ export function HelplineButtons({
         label={t('helplines.call', { number: emergencyNumber })}
         onPress={() => openUrl(`tel:${emergencyNumber}`)}
       />
-      {includesChildhelp && (
+      {includesChildhelp && childhelpNumber !== undefined && (
         <Button
           variant="soft"
           icon="phone-outline"

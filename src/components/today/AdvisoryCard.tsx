@@ -13,13 +13,6 @@ import { getScript } from '@/lib/content';
 
 const ADVISORY_ICONS = { noPoop: EVENT_ICONS.poop, regression: SCRIPT_ICONS.regression };
 
-const DOUBLE_TAP_TIMEOUT_MS = 500;
-
-/** Keeps Dismiss pending, so that a double tap does not also dismiss the next card. */
-function waitForDoubleTapTimeout(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
-}
-
 export function AdvisoryCard(): ReactElement | null {
   const { t, content } = useLocalizer();
   const { saveSettings } = useActions();
@@ -41,7 +34,7 @@ export function AdvisoryCard(): ReactElement | null {
           icon="close"
           color="textMuted"
           label={t('common.dismiss')}
-          onPress={() => Promise.all([saveSettings(advisory.dismissal), waitForDoubleTapTimeout()])}
+          onPress={() => saveSettings(advisory.dismissal)}
         />
       </Row>
       <Column gap="sm">

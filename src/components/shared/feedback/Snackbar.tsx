@@ -39,6 +39,7 @@ export function Snackbar(): ReactElement | null {
       <View style={styles.actions}>
         {message.actions?.map(({ label, onPress }) => (
           <PressableScale
+            blocksDoubleTap
             key={label}
             onPress={() => {
               hideSnackbar();

@@ -38,6 +38,7 @@ export function Button({
   const color = disabled ? 'textMuted' : LABEL_COLORS[variant];
   return (
     <PressableScale
+      blocksDoubleTap
       aria-label={label}
       disabled={disabled}
       onPress={onPress}

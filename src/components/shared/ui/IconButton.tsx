@@ -18,7 +18,13 @@ interface IconButtonProps {
 export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <PressableScale aria-label={label} hitSlop={4} onPress={onPress} style={styles.button}>
+    <PressableScale
+      blocksDoubleTap
+      aria-label={label}
+      hitSlop={4}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={icon} color={color} size={24} />
     </PressableScale>
   );

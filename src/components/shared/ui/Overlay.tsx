@@ -3,8 +3,11 @@ import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useStores } from '@/context/ServicesProvider';
 import { createThemedStyles } from '@/context/ThemeProvider';
 import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { TouchBlocker } from './TouchBlocker';
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -16,7 +19,14 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
   const styles = useStyles();
   const { t } = useLocalizer();
   const reducesMotion = useReducedMotion();
-  useEffect(() => Keyboard.dismiss(), []);
+  const { blockTouches } = useStores().feedback;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    blockTouches();
+    return blockTouches;
+  }, [blockTouches]);
+
   return (
     <Modal
       transparent
@@ -34,6 +44,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
           style={StyleSheet.absoluteFill}
         />
         {children}
+        <TouchBlocker />
       </GestureHandlerRootView>
     </Modal>
   );

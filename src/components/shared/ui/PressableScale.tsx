@@ -7,23 +7,34 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useStores } from '@/context/ServicesProvider';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** While a returned promise is pending, further presses are ignored. */
   onPress: () => unknown;
+  /** For a control whose press can put another one in its position. */
+  blocksDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function PressableScale({ onPress, style, ...props }: PressableScaleProps): ReactElement {
+export function PressableScale({
+  onPress,
+  blocksDoubleTap,
+  style,
+  ...props
+}: PressableScaleProps): ReactElement {
+  const { blockTouches } = useStores().feedback;
   const isPending = useRef(false);
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress(): void {
     if (isPending.current) return;
+    if (blocksDoubleTap) blockTouches();
     const result = onPress();
     if (!(result instanceof Promise)) return;
     isPending.current = true;
