@@ -52,7 +52,12 @@ export function DocumentPreview({
       </Row>
       <Text color="textMuted">{document.subtitle}</Text>
       {document.sections.map((section) => (
-        <Section key={section.title} title={section.title} color={section.tone} gap="xs">
+        <Section
+          key={section.title}
+          title={section.title}
+          color={section.tone}
+          gap={section.kind === 'groups' ? 'sm' : 'xs'}
+        >
           <SectionBody section={section} columnIcons={columnIcons} />
         </Section>
       ))}

@@ -18,6 +18,7 @@ export function LengthCounter({ value, maxLength }: LengthProps): ReactElement {
   return (
     <Text
       preset="caption"
+      style={styles.counter}
       color={exceedsLength(value, maxLength) ? 'danger' : 'textMuted'}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
@@ -55,5 +56,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  counter: { flexShrink: 0 },
   multiline: { minHeight: 76, maxHeight: 140, textAlignVertical: 'top' },
 });
