@@ -28,7 +28,7 @@ export function useSnackbarLifecycle(): void {
 
   useEffect(() => {
     if (!message) return;
-    // A second announcement would interrupt the first, so new badges are part of this one.
+    // New badges are part of this announcement, so that the action labels are spoken last.
     const badgeTexts = state
       .getState()
       .celebratedBadgeIds.flatMap((id) => [t('rewards.newBadge'), t(`badges.${id}.name`)]);
