@@ -59,9 +59,16 @@ export function detectWarning(language: Language, message: string): Warning | nu
   return findWarning(message, LANGUAGES.map(getWarningRules), getWarningRules(language));
 }
 
-/** Returns at most five scripts and guides for `query`, best first. Its last word may be a prefix. */
-export function searchContent(language: Language, query: string): SearchResult[] {
-  return rankResults(getSearchIndex(language), query, detectWarning(language, query));
+interface SearchResponse {
+  warning: Warning | null;
+  /** At most five scripts and guides, best first. */
+  results: SearchResult[];
+}
+
+/** The last word of `query` may be a prefix. */
+export function searchContent(language: Language, query: string): SearchResponse {
+  const warning = detectWarning(language, query);
+  return { warning, results: rankResults(getSearchIndex(language), query, warning) };
 }
 
 interface MessageAnalysis {

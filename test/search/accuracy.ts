@@ -29,7 +29,7 @@ function measureRate(cases: LabeledCase[], predicate: (labeledCase: LabeledCase)
 
 function isInTopThree({ language, text, labels }: LabeledCase) {
   return searchContent(language, text)
-    .slice(0, 3)
+    .results.slice(0, 3)
     .some(({ kind, id }) => kind === 'script' && labels.includes(id));
 }
 

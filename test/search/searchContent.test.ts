@@ -6,24 +6,24 @@ import { getGuide } from '@/lib/content';
 import { LANGUAGES } from '@/lib/language';
 
 function listResultIds(language, query) {
-  return searchContent(language, query).map((result) => result.id);
+  return searchContent(language, query).results.map((result) => result.id);
 }
 
 describe.each(LANGUAGES)('searchContent in %s', (language) => {
   const { scripts, guides } = getContent(language);
 
   test.each(scripts)('returns the script $id first for its title', ({ id, title }) => {
-    expect(searchContent(language, title)[0]).toEqual({ kind: 'script', id });
+    expect(searchContent(language, title).results[0]).toEqual({ kind: 'script', id });
   });
 
   test.each(guides)('returns the guide $id first for its title', ({ id, title }) => {
-    expect(searchContent(language, title)[0]).toEqual({ kind: 'guide', id });
+    expect(searchContent(language, title).results[0]).toEqual({ kind: 'guide', id });
   });
 
   test.each(['', '   ', '🙂', 'xqzvt', 'bitcoin', '(.*', 'emergencyNumber'])(
     'returns no results for "%s"',
     (query) => {
-      expect(searchContent(language, query)).toEqual([]);
+      expect(searchContent(language, query).results).toEqual([]);
     },
   );
 

@@ -15,7 +15,7 @@ import {
 } from '@/components/shared/ui';
 import { WarningCard } from '@/components/shared/WarningCard';
 import { useStores } from '@/context/ServicesProvider';
-import { detectWarning, searchContent } from '@/data/search';
+import { searchContent } from '@/data/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCoachStore } from '@/hooks/useCoachStore';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -71,12 +71,11 @@ function NoResults({ query, onQueryChange }: SearchResultsProps): ReactElement {
 
 export const SearchResults = memo(function SearchResults(props: SearchResultsProps): ReactElement {
   const { t, language, content } = useLocalizer();
-  const results = searchContent(language, props.query);
+  const { warning, results } = searchContent(language, props.query);
   const resultCountText = t('scripts.resultCount', { count: results.length });
   useAnnouncement(resultCountText);
   if (results.length === 0) return <NoResults {...props} />;
 
-  const warning = detectWarning(language, props.query);
   return (
     <>
       {warning && requiresImmediateHelp(warning) && <WarningCard warning={warning} isAnnounced />}
